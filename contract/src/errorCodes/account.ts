@@ -1,0 +1,1 @@
+export const accountErrorCodes = [] as const;

@@ -1,0 +1,15 @@
+export const bookingErrorCodes = [
+  'session_cancelled',
+  'session_started',
+  'session_full',
+  'booking_not_open',
+  'booking_closed',
+  'booking_overlap',
+  'own_session',
+  'no_entitlement',
+  'membership_frozen',
+  'late_cancellation',
+  'insufficient_credits',
+  'freeze_overlap',
+  'freeze_outside_membership',
+] as const;

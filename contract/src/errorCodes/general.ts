@@ -1,0 +1,16 @@
+export const generalErrorCodes = [
+  'invalid_request',
+  'payload_too_large',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'id_conflict',
+  'rate_limited',
+  'internal_error',
+  'service_unavailable',
+  'invalid_identity_token',
+  'onboarding_required',
+  'account_suspended',
+  'below_minimum_age',
+  'terms_outdated',
+] as const;

@@ -1,0 +1,1 @@
+export const scheduleErrorCodes = [] as const;

@@ -1,0 +1,3 @@
+import type { Clock } from '../ports/Clock.ts';
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,3 @@
+import type { FeatureJobs } from '../../jobs/job.ts';
+
+export const activationJobs: FeatureJobs = { queued: [], periodic: [] };

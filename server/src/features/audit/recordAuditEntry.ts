@@ -1,0 +1,15 @@
+import type { Transaction } from '../../database/database.ts';
+
+interface AuditEntry {
+  /** Null for the command line and the payment gateway. */
+  actorId: string | null;
+  subjectUserId: string | null;
+  category: 'money' | 'credits' | 'membership' | 'account' | 'shift' | 'settings';
+  /** Shown to the owner. It names no person: the log shows names from the ids, so that deletion erases them. */
+  summary: string;
+  createdAt: Date;
+}
+
+export async function recordAuditEntry(transaction: Transaction, entry: AuditEntry): Promise<void> {
+  await transaction.insertInto('auditEntries').values(entry).execute();
+}

@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+import type { Dependencies } from '../../dependencies.ts';
+import { countDaysBetween, formatDate } from '../../gymTime.ts';
+import { ConflictError } from '../../http/errors.ts';
+import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
+import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
+import { publishUserDataChange } from '../live/publishLiveEvent.ts';
+import { lockUsers } from '../users/lockUsers.ts';
+import { findRangeOn, getEntitlements } from './entitlements.ts';
+
+interface Freeze {
+  id: string;
+  userId: string;
+  startsOn: string;
+  endsOn: string;
+}
+
+export function freezeMembership(dependencies: Dependencies, actorId: string, freeze: Freeze): Promise<void> {
+  const { database, clock } = dependencies;
+  const { id, userId, startsOn, endsOn } = freeze;
+
+  return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [userId]);
+    const existingFreeze = await transaction
+      .selectFrom('membershipFreezes')
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (existingFreeze) {
+      return;
+    }
+
+    const { periods, freezes } = await getEntitlements(transaction, userId);
+    if (!findRangeOn(periods, startsOn)) {
+      throw new ConflictError('freeze_outside_membership', `user ${userId} has no membership on startsOn ${startsOn}`);
+    }
+    if (freezes.some((other) => other.startsOn <= endsOn && startsOn <= other.endsOn)) {
+      throw new ConflictError('freeze_overlap', `range ${startsOn} to ${endsOn} overlaps a freeze of user ${userId}`);
+    }
+
+    const dayCount = countDaysBetween(startsOn, endsOn) + 1;
+    await transaction.insertInto('membershipFreezes').values(freeze).execute();
+    // The period that contains startsOn grows; the periods after it move.
+    await transaction
+      .updateTable('memberships')
+      .set({
+        startsOn: sql`case when starts_on > ${startsOn} then starts_on + ${dayCount}::int else starts_on end`,
+        endsOn: sql`ends_on + ${dayCount}::int`,
+      })
+      .where('userId', '=', userId)
+      .where('endsOn', '>=', startsOn)
+      .execute();
+
+    await enqueueEntitlementChecks(dependencies, transaction, userId);
+    await recordAuditEntry(transaction, {
+      actorId,
+      subjectUserId: userId,
+      category: 'membership',
+      summary: `Froze the membership from ${formatDate(startsOn)} to ${formatDate(endsOn)}`,
+      createdAt: clock.now(),
+    });
+    await publishUserDataChange(transaction, [userId], ['me', 'sessions']);
+  });
+}

@@ -1,0 +1,59 @@
+import type { Transaction } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { enqueueJobs } from '../../jobs/job.ts';
+import { publishUserDataChange } from '../live/publishLiveEvent.ts';
+import { pushNotificationsJob } from './pushNotificationsJob.ts';
+
+export type Workflow =
+  | 'class-reminder'
+  | 'waitlist-promoted'
+  | 'new-class'
+  | 'schedule-change'
+  | 'promotion'
+  | 'new-message'
+  | 'membership-expiry'
+  | 'order-update'
+  | 'account-update';
+
+export interface NewNotification {
+  userId: string;
+  workflow: Workflow;
+  title: string;
+  body: string;
+  /** The app route that a tap opens. */
+  path: string;
+  /** A user gets one notification per key. */
+  deduplicationKey?: string;
+  /** The push is dropped after this instant. */
+  expiresAt?: Date;
+}
+
+const BATCH_SIZE = 100;
+
+/** Stores the notifications and enqueues their pushes. */
+export async function createNotifications(
+  dependencies: Pick<Dependencies, 'jobQueue' | 'clock'>,
+  transaction: Transaction,
+  notifications: NewNotification[],
+): Promise<void> {
+  const createdAt = dependencies.clock.now();
+
+  for (let index = 0; index < notifications.length; index += BATCH_SIZE) {
+    const createdRows = await transaction
+      .insertInto('notifications')
+      .values(notifications.slice(index, index + BATCH_SIZE).map((notification) => ({ ...notification, createdAt })))
+      .onConflict((conflict) => conflict.columns(['userId', 'deduplicationKey']).doNothing())
+      .returning(['id', 'userId'])
+      .execute();
+    if (createdRows.length > 0) {
+      await enqueueJobs(dependencies, transaction, pushNotificationsJob, [
+        { notificationIds: createdRows.map((row) => row.id) },
+      ]);
+      await publishUserDataChange(
+        transaction,
+        createdRows.map((row) => row.userId),
+        ['notifications'],
+      );
+    }
+  }
+}
