@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { KeyValueStorage } from '../ports/KeyValueStorage';
+
+// Readable while the phone is locked, and excluded from backups, so a restored phone signs in afresh.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,61 @@
+import type { CurrentUser } from '@gym/contract/users';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useGetMeQuery } from '../api/authApi';
+import { useDependencies } from '../dependencies';
+import { RootProviders } from '../navigation/RootProviders';
+import { useStackOptions } from '../navigation/useStackOptions';
+import { useAppSelector } from '../store/hooks';
+import { useRefetchTriggers } from '../store/useRefetchTriggers';
+
+/** The one top-level route that this user may see. */
+function getEntryRoute(user: CurrentUser | null): 'sign-in' | 'suspended' | 'onboarding' | '(member)' {
+  if (!user) {
+    return 'sign-in';
+  }
+  if (user.isSuspended) {
+    return 'suspended';
+  }
+  return user.isOnboarded ? '(member)' : 'onboarding';
+}
+
+export default function RootLayout(): ReactNode {
+  const { sheetOptions, SheetFrame } = useDependencies().navigationChrome;
+  const stackOptions = useStackOptions();
+  const user = useAppSelector((state) => state.auth.user);
+  const entryRoute = getEntryRoute(user);
+
+  useGetMeQuery(undefined, { skip: user === null });
+  useRefetchTriggers();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <RootProviders>
+      <Stack
+        screenOptions={stackOptions}
+        screenLayout={({ route, children }) =>
+          route.name === 'options' ? <SheetFrame>{children}</SheetFrame> : children
+        }
+      >
+        <Stack.Protected guard={entryRoute === '(member)'} redirectTo={entryRoute}>
+          <Stack.Screen name="(member)" options={{ headerShown: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === 'onboarding'} redirectTo={entryRoute}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === 'suspended'} redirectTo={entryRoute}>
+          <Stack.Screen name="suspended" />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === 'sign-in'} redirectTo={entryRoute}>
+          <Stack.Screen name="sign-in" options={{ headerShown: false }} />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === '(member)' || entryRoute === 'onboarding'} redirectTo={entryRoute}>
+          <Stack.Screen name="activation" />
+        </Stack.Protected>
+        <Stack.Screen name="terms" />
+        <Stack.Screen name="options" options={{ headerShown: false, ...sheetOptions }} />
+      </Stack>
+    </RootProviders>
+  );
+}

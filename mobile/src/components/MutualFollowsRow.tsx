@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function MutualFollowsRow(_props: { sessionId: string }): ReactNode {
+  return null;
+}

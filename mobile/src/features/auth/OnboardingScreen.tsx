@@ -1,0 +1,80 @@
+import { personalDataSchema } from '@gym/contract/users';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useCompleteOnboardingMutation } from '../../api/authApi';
+import { useGetGymQuery } from '../../api/gymApi';
+import { FormFooter } from '../../components/FormFooter';
+import { PersonalDataFields } from '../../components/PersonalDataFields';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useForm } from '../../hooks/useForm';
+import { signOut } from '../../store/authThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { SwitchField } from '../../ui/form/SwitchField';
+import { Row, RowGroup } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { Text } from '../../ui/Text';
+
+const formSchema = personalDataSchema.extend({
+  isProfilePublic: z.boolean(),
+  areTermsAccepted: z.literal(true, 'Accept the terms to continue'),
+});
+
+export function OnboardingScreen(): ReactNode {
+  const user = useCurrentUser();
+  const dispatch = useAppDispatch();
+  const gymQuery = useGetGymQuery();
+  const [completeOnboarding] = useCompleteOnboardingMutation();
+
+  const form = useForm({
+    initialValues: {
+      firstName: user.firstName,
+      lastName: user.lastName,
+      phone: user.phone ?? '',
+      birthDate: user.birthDate ?? '',
+      isProfilePublic: false,
+      areTermsAccepted: false,
+    },
+    schema: formSchema,
+    async onSubmit({ areTermsAccepted: _areTermsAccepted, ...fields }) {
+      const { termsVersion } = gymQuery.data ?? (await gymQuery.refetch().unwrap());
+      await completeOnboarding({ ...fields, acceptedTermsVersion: termsVersion }).unwrap();
+    },
+  });
+
+  return (
+    <Screen
+      title=""
+      headerRight={<Button title="Sign out" variant="ghost" size="small" onPress={() => dispatch(signOut())} />}
+    >
+      <ScrollBody>
+        <Text variant="title" role="heading">
+          About you
+        </Text>
+        <RowGroup>
+          <Row
+            icon={KeyRound}
+            title="Already a member?"
+            subtitle="Enter your activation code instead"
+            onPress={() => router.push('/activation')}
+          />
+        </RowGroup>
+        <PersonalDataFields bindField={form.bindField} />
+        <RowGroup>
+          <SwitchField
+            label="Profile visible to members"
+            hint="When off, you approve who follows you."
+            {...form.bindField('isProfilePublic')}
+          />
+          <Row icon={FileText} title="Read the terms and privacy notice" onPress={() => router.push('/terms')} />
+          <SwitchField label="I accept the gym's terms" {...form.bindField('areTermsAccepted')} />
+        </RowGroup>
+      </ScrollBody>
+      <FormFooter form={form} title="Continue" />
+    </Screen>
+  );
+}
