@@ -1,0 +1,3 @@
+import type { DemoGym } from './demoGym.ts';
+
+export async function loadCommunityDemo(_gym: DemoGym): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { DemoGym } from './demoGym.ts';
+
+export async function loadDeskDemo(_gym: DemoGym): Promise<void> {}

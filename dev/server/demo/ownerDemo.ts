@@ -1,0 +1,3 @@
+import type { DemoGym } from './demoGym.ts';
+
+export async function loadOwnerDemo(_gym: DemoGym): Promise<void> {}

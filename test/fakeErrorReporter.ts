@@ -1,0 +1,4 @@
+export function createFakeErrorReporter() {
+  const reports = [];
+  return { reports, reportError: (error, context) => reports.push({ error, ...context }) };
+}
