@@ -1,1 +1,18 @@
-export const ownerErrorCodes = [] as const;
+export const ownerErrorCodes = [
+  'activation_code_invalid',
+  'activation_code_own',
+  'activation_attempts_exceeded',
+  'activation_role_conflict',
+  'activation_booking_conflict',
+  'member_already_linked',
+  'team_needs_owner',
+  'time_zone_unknown',
+  'import_too_large',
+  'import_too_many_rows',
+  'import_not_utf8',
+  'import_unreadable',
+  'import_unclosed_quote',
+  'import_empty',
+  'import_names_unmapped',
+  'import_date_order_required',
+] as const;
