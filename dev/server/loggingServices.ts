@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@gym/server/dependencies';
 
 export function createLoggingServices(
@@ -9,7 +10,9 @@ export function createLoggingServices(
         for (const { title, body } of messages) {
           logger.info(`Push: ${title}: ${body}`);
         }
+        return messages.map(() => ({ status: 'queued', ticketId: randomUUID() }));
       },
+      getReceipts: async (ticketIds) => new Map(ticketIds.map((ticketId) => [ticketId, { status: 'accepted' }])),
     },
     mailer: { sendMail: async ({ to, subject, text }) => logger.info(`Mail to ${to}: ${subject}\n${text}`) },
     errorReporter: { reportError: (error, { source }) => logger.info(`Error report from ${source}: ${String(error)}`) },

@@ -1,19 +1,9 @@
+import type { Workflow } from '@gym/contract/notifications';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/job.ts';
 import { publishUserDataChange } from '../live/publishLiveEvent.ts';
 import { pushNotificationsJob } from './pushNotificationsJob.ts';
-
-export type Workflow =
-  | 'class-reminder'
-  | 'waitlist-promoted'
-  | 'new-class'
-  | 'schedule-change'
-  | 'promotion'
-  | 'new-message'
-  | 'membership-expiry'
-  | 'order-update'
-  | 'account-update';
 
 export interface NewNotification {
   userId: string;
@@ -22,6 +12,8 @@ export interface NewNotification {
   body: string;
   /** The app route that a tap opens. */
   path: string;
+  /** The user whose name or words the text holds. Deleting that account deletes the notification. */
+  senderId?: string;
   /** A user gets one notification per key. */
   deduplicationKey?: string;
   /** The push is dropped after this instant. */
