@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyBaseLogger } from 'fastify';
@@ -36,6 +37,7 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
     },
     transform: jsonSchemaTransform,
   });
+  await server.register(multipart);
   await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   registerErrorHandler(server, dependencies);
   registerAuthentication(server, dependencies);

@@ -8,6 +8,7 @@ import { mediaJobs } from '../features/media/mediaJobs.ts';
 import { membershipJobs } from '../features/memberships/membershipJobs.ts';
 import { notificationJobs } from '../features/notifications/notificationJobs.ts';
 import { orderJobs } from '../features/orders/orderJobs.ts';
+import { promotionJobs } from '../features/promotions/promotionJobs.ts';
 import { scheduleJobs } from '../features/schedule/scheduleJobs.ts';
 import { shiftJobs } from '../features/shifts/shiftJobs.ts';
 
@@ -24,6 +25,7 @@ const featureJobs = [
   accountJobs,
   activationJobs,
   importJobs,
+  promotionJobs,
 ];
 
 export const queuedJobs = featureJobs.flatMap((jobs) => jobs.queued);

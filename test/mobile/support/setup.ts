@@ -15,7 +15,11 @@ nativeMethods.measure.mockImplementation((callback) => callback(0, 0, 390, 844, 
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeAll(startServerProcess);
-beforeEach(() => server.startTestServer());
+beforeEach(async () => {
+  // A real server answers between a test's steps, outside any act() scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await server.startTestServer();
+});
 afterEach(async () => {
   await cleanup();
   await server.stopTestServer();

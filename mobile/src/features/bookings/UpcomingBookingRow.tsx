@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Thumbnail } from '../../components/Artwork';
@@ -26,6 +26,7 @@ export function UpcomingBookingRow({ session }: { session: Session }): ReactNode
   const chooseOption = useChooseOption();
   const addToCalendar = useAddToCalendar();
   const { cancelBooking, isPending } = useBookingActions(session);
+  const isSwipedRef = useRef(false);
 
   const { classType, booking } = session;
   const isWaitlisted = booking?.status === 'waitlisted';
@@ -33,6 +34,13 @@ export function UpcomingBookingRow({ session }: { session: Session }): ReactNode
   const summary = `${classType.name}, ${formatDayAndTime(session.startsAt, today)}`;
   const cancelTitle = isWaitlisted ? 'Leave waitlist' : 'Cancel booking';
   const statusText = isWaitlisted ? `Number ${booking.waitlistPosition} on the waitlist` : 'Booked';
+
+  function openDetail(): void {
+    // The touch that ends a swipe, or that closes the open row, is not a tap on the class.
+    if (!isSwipedRef.current) {
+      router.push(`/sessions/${session.id}`);
+    }
+  }
 
   async function openMenu(): Promise<void> {
     const options: Option<'calendar' | 'cancel'>[] = [
@@ -73,14 +81,12 @@ export function UpcomingBookingRow({ session }: { session: Session }): ReactNode
     <Swipeable
       enabled={isCancellable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={isCancellable ? renderSwipeAction : undefined}
     >
       <View style={[styles.row, { backgroundColor: colors.background }]}>
-        <Touchable
-          label={`${summary}, ${statusText}`}
-          onPress={() => router.push(`/sessions/${session.id}`)}
-          style={styles.summary}
-        >
+        <Touchable label={`${summary}, ${statusText}`} onPress={openDetail} style={styles.summary}>
           <Thumbnail subject={classType} />
           <View style={styles.text}>
             <Text variant="name">{classType.name}</Text>

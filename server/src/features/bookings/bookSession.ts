@@ -2,12 +2,13 @@ import type { BookSessionRequest } from '@gym/contract/bookings';
 import type { ErrorCode } from '@gym/contract/errors';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { lockUsers } from '../users/lockUsers.ts';
 import { countTakenSpots, getBooker, lockSession } from './bookingQueries.ts';
 import { findBookingObstacle, type BookingObstacle } from './bookingRules.ts';
-import { chargeBooking, getBookingPrice } from './chargeBooking.ts';
+import { chargeBooking, describeSession, getBookingPrice } from './chargeBooking.ts';
 import { runInSessionQueue } from './runInSessionQueue.ts';
 
 export const OBSTACLE_ERROR_CODES: Record<BookingObstacle, ErrorCode> = {
@@ -25,7 +26,7 @@ export const OBSTACLE_ERROR_CODES: Record<BookingObstacle, ErrorCode> = {
 export function bookSession(
   { database, clock }: Dependencies,
   userId: string,
-  request: BookSessionRequest,
+  request: BookSessionRequest & { staffId?: string },
 ): Promise<void> {
   const { id, sessionId } = request;
 
@@ -69,6 +70,15 @@ export function bookSession(
           .execute();
       } else {
         throw new ConflictError('session_full', `session ${sessionId} has reached capacity ${session.capacity}`);
+      }
+      if (request.staffId) {
+        await recordAuditEntry(transaction, {
+          actorId: request.staffId,
+          subjectUserId: userId,
+          category: 'credits',
+          summary: `Booked ${describeSession(session, gym.settings)} at the desk`,
+          createdAt: gym.now,
+        });
       }
       await publishLiveEvent(transaction, { type: 'sessionChanged', sessionId });
     }),

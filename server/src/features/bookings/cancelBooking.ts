@@ -1,8 +1,10 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { lockBookingForCancellation } from './bookingQueries.ts';
 import { getFreeCancellationDeadline } from './bookingRules.ts';
+import { describeSession } from './chargeBooking.ts';
 import { markBookingCancelled } from './markBookingCancelled.ts';
 import { promoteWaitlist } from './promoteWaitlist.ts';
 
@@ -10,6 +12,8 @@ interface CancelBookingRequest {
   bookingId: string;
   userId: string;
   isCreditLossAccepted: boolean;
+  /** Set when staff cancel for the member. */
+  staffId?: string;
 }
 
 /** Cancels a booking or leaves a waitlist, and resolves to the sessionId. Repeating the request changes nothing. */
@@ -37,6 +41,15 @@ export function cancelBooking(dependencies: Dependencies, request: CancelBooking
     }
 
     await markBookingCancelled(transaction, { booking, session, reason: 'member', isRefunded }, gym);
+    if (request.staffId) {
+      await recordAuditEntry(transaction, {
+        actorId: request.staffId,
+        subjectUserId: booking.userId,
+        category: 'credits',
+        summary: `Cancelled ${describeSession(session, gym.settings)} at the desk`,
+        createdAt: gym.now,
+      });
+    }
     await promoteWaitlist(dependencies, transaction, session, gym);
     return session.id;
   });
