@@ -4,13 +4,23 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useGetMeQuery } from '../api/authApi';
 import { useDependencies } from '../dependencies';
+import { usePendingSignOut } from '../features/auth/usePendingSignOut';
+import { useErrorReportDelivery } from '../features/monitoring/useErrorReportDelivery';
+import { useIsUpdateRequired } from '../features/update/useIsUpdateRequired';
 import { RootProviders } from '../navigation/RootProviders';
 import { useStackOptions } from '../navigation/useStackOptions';
 import { useAppSelector } from '../store/hooks';
 import { useRefetchTriggers } from '../store/useRefetchTriggers';
 
+export { ErrorScreen as ErrorBoundary } from '../features/monitoring/ErrorScreen';
+
+type EntryRoute = 'update-required' | 'sign-in' | 'suspended' | 'onboarding' | '(member)';
+
 /** The one top-level route that this user may see. */
-function getEntryRoute(user: CurrentUser | null): 'sign-in' | 'suspended' | 'onboarding' | '(member)' {
+function getEntryRoute(user: CurrentUser | null, isUpdateRequired: boolean): EntryRoute {
+  if (isUpdateRequired) {
+    return 'update-required';
+  }
   if (!user) {
     return 'sign-in';
   }
@@ -24,10 +34,12 @@ export default function RootLayout(): ReactNode {
   const { sheetOptions, SheetFrame } = useDependencies().navigationChrome;
   const stackOptions = useStackOptions();
   const user = useAppSelector((state) => state.auth.user);
-  const entryRoute = getEntryRoute(user);
+  const entryRoute = getEntryRoute(user, useIsUpdateRequired());
 
   useGetMeQuery(undefined, { skip: user === null });
   useRefetchTriggers();
+  usePendingSignOut();
+  useErrorReportDelivery();
   useEffect(() => SplashScreen.hide(), []);
 
   return (
@@ -52,6 +64,9 @@ export default function RootLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={entryRoute === '(member)' || entryRoute === 'onboarding'} redirectTo={entryRoute}>
           <Stack.Screen name="activation" />
+        </Stack.Protected>
+        <Stack.Protected guard={entryRoute === 'update-required'} redirectTo={entryRoute}>
+          <Stack.Screen name="update-required" />
         </Stack.Protected>
         <Stack.Screen name="terms" />
         <Stack.Screen name="options" options={{ headerShown: false, ...sheetOptions }} />

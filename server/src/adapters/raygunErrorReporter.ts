@@ -13,6 +13,7 @@ const SENSITIVE_PATTERNS = [
   /\+?\d([ ().-]*\d){5,}/g,
 ];
 const MAX_MESSAGE_LENGTH = 1000;
+const ACCEPTED_STATUS = 202;
 
 function redactText(text: string): string {
   return SENSITIVE_PATTERNS.reduce(
@@ -44,10 +45,14 @@ export function createRaygunErrorReporter({ apiKey, logger, endpoint }: RaygunOp
 
   return {
     reportError(error, { source, role }) {
-      client
+      // When the request fails, send resolves to the error and does not reject.
+      void client
         ?.send(redactError(error), { tags: [`role:${role ?? 'none'}`, `source:${source}`] })
-        .then((response) => response?.resume())
-        .catch((sendError: unknown) => logger.warn({ err: sendError }, 'Sending an error report failed'));
+        .then((response) => {
+          if (response?.statusCode !== ACCEPTED_STATUS) {
+            logger.warn({ statusCode: response?.statusCode }, 'Raygun did not accept an error report');
+          }
+        });
     },
   };
 }
