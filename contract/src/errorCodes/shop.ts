@@ -1,1 +1,19 @@
-export const shopErrorCodes = [] as const;
+export const shopErrorCodes = [
+  'plan_unavailable',
+  'price_changed',
+  'out_of_stock',
+  'total_out_of_range',
+  'payment_pending',
+  'order_not_paid',
+  'refund_too_large',
+  'withdrawal_closed',
+  'withdrawal_not_requested',
+  'invalid_webhook',
+  'slot_taken',
+  'slot_in_past',
+  'slot_booked',
+  'appointment_overlap',
+  'appointment_closed',
+  'appointment_not_started',
+  'reschedule_closed',
+] as const;
