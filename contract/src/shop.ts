@@ -3,7 +3,7 @@ import { artworkNameSchema, gymDateSchema, gymTimeSchema, idSchema } from './com
 
 export const shopPlanKindSchema = z.enum(['membership', 'classPack', 'massage', 'nutrition', 'product']);
 
-const shopPlanSchema = z.object({
+export const shopPlanSchema = z.object({
   id: idSchema,
   kind: shopPlanKindSchema,
   name: z.string(),

@@ -1,0 +1,62 @@
+import type { Appointment } from '@gym/contract/appointments';
+import { subHours } from 'date-fns';
+import type { InferResult } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database, Transaction } from '../../database/database.ts';
+import { toGymTime } from '../../gymTime.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import type { GymContext } from '../gym/gymQueries.ts';
+import { publishLiveEvent, publishUserDataChange } from '../live/publishLiveEvent.ts';
+
+export function selectAppointments(database: Database) {
+  return database
+    .selectFrom('appointments')
+    .innerJoin('orderItems', 'orderItems.id', 'appointments.orderItemId')
+    .innerJoin('plans', 'plans.id', 'orderItems.planId')
+    .selectAll('appointments')
+    .select(['orderId', 'orderItems.name', 'artworkName', 'imageId'])
+    .select((eb) =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('users')
+          .select(['users.id', 'firstName', 'lastName', 'avatarImageId'])
+          .whereRef('users.id', '=', 'appointments.providerId'),
+      ).as('provider'),
+    );
+}
+
+export type AppointmentRow = InferResult<ReturnType<typeof selectAppointments>>[number];
+
+/** Changes to an appointment are serialized by its member's lock. With `userId`, another member's is not found. */
+export async function getAppointmentRow(
+  database: Database,
+  appointmentId: string,
+  userId?: string,
+): Promise<AppointmentRow> {
+  const row = await selectAppointments(database).where('appointments.id', '=', appointmentId).executeTakeFirst();
+  if (!row || (userId && row.userId !== userId)) {
+    throw new NotFoundError('appointment', appointmentId);
+  }
+  return row;
+}
+
+export function toAppointment(row: AppointmentRow, { settings, now }: GymContext): Appointment {
+  const { status, startsAt, endsAt, provider } = row;
+  const { timeZone } = settings;
+  const rescheduleDeadline = status === 'scheduled' && startsAt ? subHours(startsAt, settings.rescheduleHours) : null;
+
+  return {
+    ...row,
+    slot:
+      startsAt && endsAt && provider
+        ? { startsAt: toGymTime(startsAt, timeZone), endsAt: toGymTime(endsAt, timeZone), provider }
+        : null,
+    canSchedule: status === 'unscheduled' || (rescheduleDeadline !== null && now <= rescheduleDeadline),
+    reschedulableUntil: rescheduleDeadline && toGymTime(rescheduleDeadline, timeZone),
+  };
+}
+
+export async function publishAppointmentChange(transaction: Transaction, userId: string): Promise<void> {
+  await publishUserDataChange(transaction, [userId], ['appointments', 'orders']);
+  await publishLiveEvent(transaction, { type: 'dataChanged', topics: ['slots'], audience: 'everyone' });
+}

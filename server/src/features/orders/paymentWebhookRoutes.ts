@@ -1,0 +1,23 @@
+import type { Dependencies } from '../../dependencies.ts';
+import { BadRequestError } from '../../http/errors.ts';
+import type { Server } from '../../http/server.ts';
+import { handlePaymentEvent } from './handlePaymentEvent.ts';
+
+export const PAYMENT_WEBHOOK_PATH = '/payments/webhook';
+
+export function registerPaymentWebhookRoutes(server: Server, dependencies: Dependencies): void {
+  // The signature covers the raw bytes, so this scope does not parse JSON.
+  void server.register(async (scope) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+    scope.post(PAYMENT_WEBHOOK_PATH, { config: { access: 'public' } }, async ({ body, headers }, reply) => {
+      const event = Buffer.isBuffer(body) ? dependencies.paymentGateway.parseWebhook(body, headers) : null;
+      if (!event) {
+        throw new BadRequestError('invalid_webhook', 'The signature header does not match the body');
+      }
+      await handlePaymentEvent(dependencies, event);
+      return reply.status(204).send();
+    });
+  });
+}
