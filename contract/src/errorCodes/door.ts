@@ -1,1 +1,6 @@
-export const doorErrorCodes = [] as const;
+export const doorErrorCodes = [
+  'membership_inactive',
+  'entry_frozen',
+  'reception_check_in_required',
+  'gym_closed',
+] as const;

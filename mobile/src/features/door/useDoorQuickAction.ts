@@ -1,1 +1,8 @@
-export function useDoorQuickAction(): void {}
+import { useEffect } from 'react';
+import { requestDoorOpening } from '../../components/doorRequests';
+import { useDependencies } from '../../dependencies';
+
+export function useDoorQuickAction(): void {
+  const { quickActions } = useDependencies();
+  useEffect(() => quickActions.offerDoorAction(requestDoorOpening), [quickActions]);
+}
