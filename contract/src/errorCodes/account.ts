@@ -1,1 +1,1 @@
-export const accountErrorCodes = [] as const;
+export const accountErrorCodes = ['last_owner_undeletable'] as const;

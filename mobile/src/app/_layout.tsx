@@ -68,6 +68,9 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={entryRoute === 'update-required'} redirectTo={entryRoute}>
           <Stack.Screen name="update-required" />
         </Stack.Protected>
+        <Stack.Protected guard={user !== null} redirectTo={entryRoute}>
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
         <Stack.Screen name="terms" />
         <Stack.Screen name="options" options={{ headerShown: false, ...sheetOptions }} />
       </Stack>

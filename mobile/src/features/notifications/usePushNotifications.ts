@@ -15,8 +15,11 @@ import { useOpenNotification } from './useOpenNotification';
 const CHAT_PATH_PATTERN = /^(\/desk)?\/chats\//;
 
 /** After a booking a reminder follows, and after a message a reply. */
-function selectIsPushExpected({ api }: RootState): boolean {
-  return Object.values(api.mutations).some((mutation) => mutation?.endpointName === 'bookSession' && mutation.data);
+function selectIsPushExpected({ api, outbox }: RootState): boolean {
+  return (
+    outbox.messages.length > 0 ||
+    Object.values(api.mutations).some((mutation) => mutation?.endpointName === 'bookSession' && mutation.data)
+  );
 }
 
 /** Asks for permission when a push is first useful, registers the device, and handles banners and taps. */

@@ -32,3 +32,10 @@ create index on push_deliveries (created_at);
 alter table notifications add sender_id uuid references users;
 create index on notifications (sender_id) where sender_id is not null;
 create index on notifications (user_id) where read_at is null;
+
+-- Working-time records must name the employee, also after the account is deleted. Only shift records read this name.
+create table former_employees (
+  user_id uuid primary key references users,
+  first_name text not null,
+  last_name text not null
+);

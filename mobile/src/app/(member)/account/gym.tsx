@@ -1,0 +1,1 @@
+export { GymContactScreen as default } from '../../../features/profile/GymContactScreen';

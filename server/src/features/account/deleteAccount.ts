@@ -1,0 +1,155 @@
+import type { DeletionRequest } from '@gym/contract/account';
+import type { Transaction } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { enqueueJobs } from '../../jobs/job.ts';
+import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
+import { signOutAllDevices } from '../auth/authSessions.ts';
+import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
+import { eraseUserMessages } from '../chat/eraseUserMessages.ts';
+import { publishLiveEvent } from '../live/publishLiveEvent.ts';
+import { deleteImages, deleteUserImages } from '../media/deleteImages.ts';
+import { eraseCommunityData } from '../posts/communityAccountData.ts';
+import { revokeGrantJob } from './accountJobs.ts';
+import { endEmployment } from './endEmployment.ts';
+
+/** Tables whose rows are deleted by their userId, each before the tables that it references. */
+const ERASED_TABLES = [
+  'notifications',
+  'notificationPreferences',
+  'memberships',
+  'membershipFreezes',
+  'creditLedgerEntries',
+  'creditGrants',
+  'creditAdjustments',
+  'doorTokens',
+  'activationCodes',
+  'activationAttempts',
+  'activationInvitations',
+] as const;
+
+/** The users row stays, because orders, shifts, past bookings and posts reference it. */
+const ANONYMOUS_COLUMNS = {
+  firstName: 'Former',
+  lastName: 'member',
+  role: 'member',
+  email: null,
+  phone: null,
+  birthDate: null,
+} as const;
+
+interface AccountDeletion extends DeletionRequest {
+  userId: string;
+  /** The user, or an owner who acts on their request. */
+  actorId: string;
+}
+
+/** Also locks the owners, so that two of them cannot delete their accounts at once. Resolves to false if already deleted. */
+async function lockDeletableUser(transaction: Transaction, userId: string): Promise<boolean> {
+  const users = await transaction
+    .selectFrom('users')
+    .select(['id', 'role', 'deletedAt', 'onboardedAt', 'suspendedAt'])
+    .where((eb) => eb('id', '=', userId).or('role', '=', 'owner'))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const user = users.find(({ id }) => id === userId);
+  if (!user) {
+    throw new NotFoundError('user', userId);
+  }
+  if (user.role === 'owner' && !users.some((other) => other !== user && other.onboardedAt && !other.suspendedAt)) {
+    throw new ConflictError('last_owner_undeletable', `user ${userId} is the last owner`);
+  }
+  return user.deletedAt === null;
+}
+
+async function deleteIdentities(dependencies: Dependencies, transaction: Transaction, userId: string): Promise<void> {
+  const identities = await transaction
+    .deleteFrom('identities')
+    .where('userId', '=', userId)
+    .returning(['provider', 'providerRefreshToken'])
+    .execute();
+  const grants = identities.flatMap(({ provider, providerRefreshToken }) =>
+    providerRefreshToken ? [{ provider, providerRefreshToken }] : [],
+  );
+  await enqueueJobs(dependencies, transaction, revokeGrantJob, grants);
+}
+
+async function eraseMessagesAndPhotos(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await eraseUserMessages(transaction, userId);
+  await transaction.deleteFrom('notifications').where('senderId', '=', userId).execute();
+  await deleteUserImages(dependencies, transaction, userId);
+  const receptionImages = await transaction
+    .selectFrom('images')
+    .select('id')
+    .where('recipientId', '=', userId)
+    .where('purpose', '=', 'receptionMessage')
+    .execute();
+  await deleteImages(
+    dependencies,
+    transaction,
+    receptionImages.map((image) => image.id),
+  );
+}
+
+async function cancelAppointments(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  await transaction
+    .updateTable('appointments')
+    .set({ status: 'cancelled' })
+    .where('userId', '=', userId)
+    .where((eb) => eb.or([eb('status', '=', 'unscheduled'), eb('status', '=', 'scheduled').and('startsAt', '>', now)]))
+    .execute();
+}
+
+/** docs/privacy.md lists what is erased and what is kept. Repeating the request changes nothing. */
+export function deleteAccount(
+  dependencies: Dependencies,
+  { userId, actorId, isPostTextErased }: AccountDeletion,
+): Promise<void> {
+  return dependencies.database.transaction().execute(async (transaction) => {
+    if (!(await lockDeletableUser(transaction, userId))) {
+      return;
+    }
+    const now = dependencies.clock.now();
+
+    await signOutAllDevices(transaction, userId);
+    await deleteIdentities(dependencies, transaction, userId);
+    await enqueueEntitlementChecks(dependencies, transaction, userId);
+    await cancelAppointments(transaction, userId, now);
+    await endEmployment(dependencies, transaction, userId);
+
+    await eraseCommunityData(transaction, userId, { isTextErased: isPostTextErased, now });
+    await eraseMessagesAndPhotos(dependencies, transaction, userId);
+    for (const table of ERASED_TABLES) {
+      await transaction.deleteFrom(table).where('userId', '=', userId).execute();
+    }
+    await transaction
+      .updateTable('orders')
+      .set({ withdrawalReason: '', withdrawalReply: '' })
+      .where('userId', '=', userId)
+      .execute();
+    await transaction.updateTable('accessEvents').set({ userId: null }).where('userId', '=', userId).execute();
+    await transaction
+      .updateTable('users')
+      .set({ ...ANONYMOUS_COLUMNS, deletedAt: now })
+      .where('id', '=', userId)
+      .execute();
+
+    await recordAuditEntry(transaction, {
+      actorId,
+      subjectUserId: userId,
+      category: 'account',
+      summary: 'Deleted the account',
+      createdAt: now,
+    });
+    await publishLiveEvent(transaction, {
+      type: 'dataChanged',
+      topics: ['members', 'team', 'slots', 'shifts', 'desk'],
+      audience: 'staff',
+    });
+  });
+}
