@@ -23,7 +23,7 @@ create table messages (
   sender_id uuid not null references users,
   recipient_id uuid references users,
   text text not null,
-  image_id uuid,
+  image_id uuid references images on delete set null,
   sent_at timestamptz not null,
   read_at timestamptz,
   deleted_at timestamptz,

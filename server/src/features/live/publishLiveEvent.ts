@@ -4,10 +4,13 @@ import type { Database } from '../../database/database.ts';
 
 export const LIVE_CHANNEL = 'live_events';
 
+export type Audience = 'everyone' | 'staff' | { userIds: string[] };
+
 /** Events carry ids only: a NOTIFY payload is limited to 8,000 bytes. */
 export type LiveEvent =
   | { type: 'sessionChanged'; sessionId: string }
-  | { type: 'dataChanged'; topics: Topic[]; audience: 'everyone' | 'staff' | { userIds: string[] } }
+  | { type: 'dataChanged'; topics: Topic[]; audience: Audience }
+  | { type: 'messageSent'; messageId: string }
   /** Closes the user's sockets, or only those of `authSessionId`. */
   | { type: 'accessChanged'; userId: string; authSessionId?: string };
 

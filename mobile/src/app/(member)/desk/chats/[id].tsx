@@ -1,0 +1,1 @@
+export { InboxChatScreen as default } from '../../../../features/chat/InboxChatScreen';

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toApiError } from '../../api/apiError';
+import { useSavePlanMutation } from '../../api/catalogueApi';
+import { ArtworkField } from '../../components/ArtworkField';
+import { FormFooter } from '../../components/FormFooter';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { TextField } from '../../ui/form/TextField';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { useShowToast } from '../../ui/Toast';
+import { spacing } from '../../ui/tokens';
+import { planFormSchema, type PlanFormValues } from './planFormValues';
+import { PlanKindFields } from './PlanKindFields';
+
+interface PlanFormProps {
+  planId: string;
+  initialValues: PlanFormValues;
+  submitTitle: string;
+  children?: ReactNode;
+}
+
+export function PlanForm({ planId, initialValues, submitTitle, children }: PlanFormProps): ReactNode {
+  const showToast = useShowToast();
+  const [savePlan] = useSavePlanMutation();
+  // The stock that the editor last saw: the one that the form opened with, or the one that a refusal named.
+  const [previousStockCount, setPreviousStockCount] = useState(initialValues.previousStockCount);
+
+  const form = useForm({
+    initialValues,
+    schema: planFormSchema,
+    async onSubmit(request) {
+      const body = request.kind === 'product' ? { ...request, previousStockCount } : request;
+      const { error } = await savePlan({ planId, body });
+      if (error) {
+        const { code, details } = toApiError(error);
+        if (code === 'catalogue_stock_changed') {
+          setPreviousStockCount(typeof details.stockCount === 'number' ? details.stockCount : null);
+        }
+        throw error;
+      }
+      showToast({ tone: 'success', message: `${request.name} is saved` });
+      router.back();
+    },
+  });
+  useDiscardGuard(form);
+
+  return (
+    <>
+      <ScrollBody>
+        <ArtworkField label="Picture" {...form.bindField('artwork')} />
+        <TextField label="Name" {...form.bindField('name')} />
+        <View style={styles.columns}>
+          <View style={styles.column}>
+            <TextField label="Price in €" hint="VAT included" inputMode="decimal" {...form.bindField('priceCents')} />
+          </View>
+          <View style={styles.column}>
+            <TextField label="VAT %" inputMode="decimal" {...form.bindField('vatBasisPoints')} />
+          </View>
+        </View>
+        <PlanKindFields form={form} />
+        <TextField label="Description" multiline {...form.bindField('description')} />
+        {children}
+      </ScrollBody>
+      <FormFooter form={form} title={submitTitle} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+});
