@@ -1,5 +1,4 @@
-const ENTRY_POINTS =
-  '^(server/src/(cli/)?main\\.ts|server/src/createProductionDependencies\\.ts|mobile/index\\.ts|door-reader/src/main\\.ts)$';
+const ENTRY_POINTS = '^(server/src/(cli/)?main\\.ts|mobile/index\\.ts|door-reader/src/main\\.ts)$';
 const WORKSPACES = '^(contract|server|mobile|door-reader|dev|test|bench)/';
 
 export default {

@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: process.env.APP_STORE_URL,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSPhotoLibraryUsageDescription: 'Choose photos for your profile, posts and messages.' },

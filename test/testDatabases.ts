@@ -17,7 +17,7 @@ const SERVER_URL = process.env.DATABASE_URL;
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../server/src/database/migrations');
 const TEMPLATE_PREFIX = 'gym_test_template_';
 
-async function getTemplateName() {
+export async function getTemplateName() {
   const fileNames = await readdir(MIGRATION_DIRECTORY);
   const migrations = await Promise.all(fileNames.map((fileName) => readFile(path.join(MIGRATION_DIRECTORY, fileName))));
   return TEMPLATE_PREFIX + hash('sha1', migrations.join('')).slice(0, 12);

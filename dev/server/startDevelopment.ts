@@ -7,6 +7,7 @@ import { createLogger } from '@gym/server/logger';
 import { runServer } from '@gym/server/runServer';
 import { PinoPretty } from 'pino-pretty';
 import { buildDevelopmentServer } from './buildDevelopmentServer.ts';
+import { confirmLateChargesAfterDelay } from './connectFakePayments.ts';
 import { createFakeDependencies } from './createFakeDependencies.ts';
 import { loadDemoGym } from './demo/loadDemoGym.ts';
 import { extendDemoTimetable } from './demo/timetableDemo.ts';
@@ -57,6 +58,7 @@ const server = await buildDevelopmentServer(
   { ...dependencies, logger: logger.child({}, { level: 'warn' }) },
   previewOrigin,
 );
+confirmLateChargesAfterDelay(dependencies.paymentGateway);
 await runServer(server, dependencies, {
   host: options.phone ? '0.0.0.0' : 'localhost',
   port: Number(options['api-port']),

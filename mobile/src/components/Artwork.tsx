@@ -1,4 +1,5 @@
 import type { ArtworkName } from '@gym/contract/common';
+import type { ImageSize } from '@gym/contract/media';
 import type { ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
 import type { StyleProp } from 'react-native';
@@ -12,20 +13,19 @@ interface Illustrated {
   imageId: string | null;
 }
 
-/** The photo that staff uploaded for `subject`, or its poster. */
-export function Artwork({
-  subject,
-  size = 'large',
-  style,
-}: {
+interface ArtworkProps {
   subject: Illustrated;
-  size?: 'small' | 'large';
+  size?: ImageSize;
   style: StyleProp<ImageStyle>;
-}): ReactNode {
+}
+
+/** The photo that staff uploaded for `subject`, or its poster. */
+export function Artwork({ subject, size = 'large', style }: ArtworkProps): ReactNode {
+  const poster = <Poster name={subject.artworkName} style={style} />;
   return subject.imageId ? (
-    <RemoteImage imageId={subject.imageId} size={size} style={style} />
+    <RemoteImage imageId={subject.imageId} size={size} style={style} fallback={poster} />
   ) : (
-    <Poster name={subject.artworkName} style={style} />
+    poster
   );
 }
 

@@ -14,11 +14,12 @@ import { authSlice, signedOut } from './authSlice';
 import { clearAuthSession } from './authThunks';
 import { cartSlice } from './cartSlice';
 import { gymClockSlice, serverTimeReceived } from './gymClockSlice';
+import { liveSlice } from './liveSlice';
 import { outboxSlice } from './outboxSlice';
 import { createCacheTransform } from './persistence';
 import type { Services } from './services';
 
-const sliceReducer = combineSlices(api, authSlice, gymClockSlice, cartSlice, outboxSlice);
+const sliceReducer = combineSlices(api, authSlice, gymClockSlice, cartSlice, outboxSlice, liveSlice);
 
 export type RootState = ReturnType<typeof sliceReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -9,7 +9,6 @@ import { lockUsers } from '../users/lockUsers.ts';
 import { countTakenSpots, getBooker, lockSession } from './bookingQueries.ts';
 import { findBookingObstacle, type BookingObstacle } from './bookingRules.ts';
 import { chargeBooking, describeSession, getBookingPrice } from './chargeBooking.ts';
-import { runInSessionQueue } from './runInSessionQueue.ts';
 
 export const OBSTACLE_ERROR_CODES: Record<BookingObstacle, ErrorCode> = {
   cancelled: 'session_cancelled',
@@ -30,57 +29,55 @@ export function bookSession(
 ): Promise<void> {
   const { id, sessionId } = request;
 
-  return runInSessionQueue(sessionId, () =>
-    database.transaction().execute(async (transaction) => {
-      const session = await lockSession(transaction, sessionId);
-      await lockUsers(transaction, [userId]);
-      const existingBooking = await transaction
-        .selectFrom('bookings')
-        .select('id')
-        .where('sessionId', '=', sessionId)
-        .where('userId', '=', userId)
-        .where((eb) => eb('id', '=', id).or('status', 'not in', ['cancelled', 'expired']))
-        .executeTakeFirst();
-      if (existingBooking) {
-        return;
-      }
+  return database.transaction().execute(async (transaction) => {
+    const session = await lockSession(transaction, sessionId);
+    await lockUsers(transaction, [userId]);
+    const existingBooking = await transaction
+      .selectFrom('bookings')
+      .select('id')
+      .where('sessionId', '=', sessionId)
+      .where('userId', '=', userId)
+      .where((eb) => eb('id', '=', id).or('status', 'not in', ['cancelled', 'expired']))
+      .executeTakeFirst();
+    if (existingBooking) {
+      return;
+    }
 
-      const gym = await getGymContext(transaction, clock);
-      const booker = await getBooker(transaction, userId);
-      const obstacle = findBookingObstacle(session, booker, gym);
-      if (obstacle) {
-        throw new ConflictError(
-          OBSTACLE_ERROR_CODES[obstacle],
-          `user ${userId} cannot book session ${sessionId}: ${obstacle}`,
-        );
-      }
+    const gym = await getGymContext(transaction, clock);
+    const booker = await getBooker(transaction, userId);
+    const obstacle = findBookingObstacle(session, booker, gym);
+    if (obstacle) {
+      throw new ConflictError(
+        OBSTACLE_ERROR_CODES[obstacle],
+        `user ${userId} cannot book session ${sessionId}: ${obstacle}`,
+      );
+    }
 
-      const booking = { id, sessionId, userId, createdAt: gym.now };
-      if ((await countTakenSpots(transaction, sessionId)) < session.capacity) {
-        const price = getBookingPrice(session, booker, gym.settings);
-        await transaction
-          .insertInto('bookings')
-          .values({ ...booking, ...price, status: 'booked' })
-          .execute();
-        await chargeBooking(transaction, { id, ...price }, session, booker, gym);
-      } else if (request.isWaitlistAccepted) {
-        await transaction
-          .insertInto('bookings')
-          .values({ ...booking, status: 'waitlisted' })
-          .execute();
-      } else {
-        throw new ConflictError('session_full', `session ${sessionId} has reached capacity ${session.capacity}`);
-      }
-      if (request.staffId) {
-        await recordAuditEntry(transaction, {
-          actorId: request.staffId,
-          subjectUserId: userId,
-          category: 'credits',
-          summary: `Booked ${describeSession(session, gym.settings)} at the desk`,
-          createdAt: gym.now,
-        });
-      }
-      await publishLiveEvent(transaction, { type: 'sessionChanged', sessionId });
-    }),
-  );
+    const booking = { id, sessionId, userId, createdAt: gym.now };
+    if ((await countTakenSpots(transaction, sessionId)) < session.capacity) {
+      const price = getBookingPrice(session, booker, gym.settings);
+      await transaction
+        .insertInto('bookings')
+        .values({ ...booking, ...price, status: 'booked' })
+        .execute();
+      await chargeBooking(transaction, { id, ...price }, session, booker, gym);
+    } else if (request.isWaitlistAccepted) {
+      await transaction
+        .insertInto('bookings')
+        .values({ ...booking, status: 'waitlisted' })
+        .execute();
+    } else {
+      throw new ConflictError('session_full', `session ${sessionId} has reached capacity ${session.capacity}`);
+    }
+    if (request.staffId) {
+      await recordAuditEntry(transaction, {
+        actorId: request.staffId,
+        subjectUserId: userId,
+        category: 'credits',
+        summary: `Booked ${describeSession(session, gym.settings)} at the desk`,
+        createdAt: gym.now,
+      });
+    }
+    await publishLiveEvent(transaction, { type: 'sessionChanged', sessionId });
+  });
 }
