@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 const DEBOUNCE_MS = 200;
 
@@ -12,12 +13,6 @@ export interface SearchText {
 
 export function useSearchText(): SearchText {
   const [value, setValue] = useState('');
-  const [debouncedValue, setDebouncedValue] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-
+  const [debouncedValue] = useDebounce(value.trim(), DEBOUNCE_MS);
   return { value, onChange: setValue, debouncedValue };
 }

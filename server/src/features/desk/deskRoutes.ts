@@ -1,4 +1,12 @@
+import { deskOverviewSchema } from '@gym/contract/desk';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
+import { getDeskOverview } from './getDeskOverview.ts';
 
-export function registerDeskRoutes(_server: Server, _dependencies: Dependencies): void {}
+export function registerDeskRoutes(server: Server, dependencies: Dependencies): void {
+  server.get(
+    '/desk/overview',
+    { config: { access: 'staff' }, schema: { response: { 200: deskOverviewSchema } } },
+    ({ actor }) => getDeskOverview(dependencies, actor.id),
+  );
+}

@@ -1,38 +1,46 @@
+import type { Freeze } from '@gym/contract/members';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { countDaysBetween, formatDate } from '../../gymTime.ts';
-import { ConflictError } from '../../http/errors.ts';
+import { BadRequestError, ConflictError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
-import { publishUserDataChange } from '../live/publishLiveEvent.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { getGymContext } from '../gym/gymQueries.ts';
+import { lockMember, publishMemberChange } from '../members/memberQueries.ts';
 import { findRangeOn, getEntitlements } from './entitlements.ts';
 
-interface Freeze {
-  id: string;
-  userId: string;
-  startsOn: string;
-  endsOn: string;
-}
-
-export function freezeMembership(dependencies: Dependencies, actorId: string, freeze: Freeze): Promise<void> {
+/** Moves the membership's end by the length of the freeze. Repeating the request changes nothing. */
+export function freezeMembership(
+  dependencies: Dependencies,
+  actorId: string,
+  freeze: Freeze & { userId: string },
+): Promise<void> {
   const { database, clock } = dependencies;
   const { id, userId, startsOn, endsOn } = freeze;
 
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [userId]);
+    await lockMember(transaction, userId);
     const existingFreeze = await transaction
       .selectFrom('membershipFreezes')
       .select('id')
       .where('id', '=', id)
+      .where('userId', '=', userId)
       .executeTakeFirst();
     if (existingFreeze) {
       return;
     }
 
+    const { now, today } = await getGymContext(transaction, clock);
+    if (startsOn < today) {
+      throw new BadRequestError('freeze_in_past', `startsOn ${startsOn} is before today ${today}`, {
+        field: 'startsOn',
+      });
+    }
     const { periods, freezes } = await getEntitlements(transaction, userId);
     if (!findRangeOn(periods, startsOn)) {
-      throw new ConflictError('freeze_outside_membership', `user ${userId} has no membership on startsOn ${startsOn}`);
+      throw new ConflictError('freeze_outside_membership', `user ${userId} has no membership on startsOn ${startsOn}`, {
+        field: 'startsOn',
+      });
     }
     if (freezes.some((other) => other.startsOn <= endsOn && startsOn <= other.endsOn)) {
       throw new ConflictError('freeze_overlap', `range ${startsOn} to ${endsOn} overlaps a freeze of user ${userId}`);
@@ -57,8 +65,8 @@ export function freezeMembership(dependencies: Dependencies, actorId: string, fr
       subjectUserId: userId,
       category: 'membership',
       summary: `Froze the membership from ${formatDate(startsOn)} to ${formatDate(endsOn)}`,
-      createdAt: clock.now(),
+      createdAt: now,
     });
-    await publishUserDataChange(transaction, [userId], ['me', 'sessions']);
+    await publishMemberChange(transaction, userId);
   });
 }

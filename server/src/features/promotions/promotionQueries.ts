@@ -1,0 +1,55 @@
+import type { Page } from '@gym/contract/common';
+import type { Promotion } from '@gym/contract/promotions';
+import type { Database } from '../../database/database.ts';
+import { createPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { toGymTime } from '../../gymTime.ts';
+import { getGymSettings } from '../gym/gymQueries.ts';
+
+/** Members who have opted in to promotions and are signed in on a device that receives pushes. */
+export async function countPushRecipients(database: Database): Promise<number> {
+  const { recipientCount } = await database
+    .selectFrom('notificationPreferences')
+    .innerJoin('users', 'users.id', 'notificationPreferences.userId')
+    .select((eb) => eb.fn.countAll<number>().as('recipientCount'))
+    .where('arePromotionsEnabled', '=', true)
+    .where('suspendedAt', 'is', null)
+    .where(
+      'users.id',
+      'in',
+      database
+        .selectFrom('deviceTokens')
+        .innerJoin('authSessions', 'authSessions.id', 'deviceTokens.authSessionId')
+        .select('authSessions.userId'),
+    )
+    .executeTakeFirstOrThrow();
+  return recipientCount;
+}
+
+/** Latest first. */
+export async function getPromotionsPage(database: Database, cursor?: string): Promise<Page<Promotion>> {
+  let query = database
+    .selectFrom('promotions')
+    .innerJoin('users', 'users.id', 'promotions.authorId')
+    .select([
+      'promotions.id',
+      'title',
+      'body',
+      'pushRecipientCount',
+      'promotions.createdAt',
+      'firstName as authorFirstName',
+    ])
+    .orderBy('sequenceNumber', 'desc')
+    .limit(PAGE_QUERY_LIMIT);
+  if (cursor) {
+    query = query.where(
+      'sequenceNumber',
+      '<',
+      database.selectFrom('promotions').select('sequenceNumber').where('id', '=', cursor),
+    );
+  }
+
+  const [{ timeZone }, promotions] = await Promise.all([getGymSettings(database), query.execute()]);
+  return createPage(
+    promotions.map((promotion) => ({ ...promotion, createdAt: toGymTime(promotion.createdAt, timeZone) })),
+  );
+}
