@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as stripeSdk from '@stripe/stripe-react-native';
 import { registerRootComponent } from 'expo';
 import { nativeApplicationVersion } from 'expo-application';
 import * as Location from 'expo-location';
@@ -51,13 +52,10 @@ const dependencies: AppDependencies = {
   calendar: systemCalendar,
   bluetoothClient: createBlePlxClient(AsyncStorage),
   quickActions: systemQuickActions,
-  cardInput: createStripeCardInput({
-    publishableKey: requireSetting(
-      'EXPO_PUBLIC_STRIPE_PUBLISHABLE_KEY',
-      process.env.EXPO_PUBLIC_STRIPE_PUBLISHABLE_KEY,
-    ),
-    urlScheme: 'gym',
-  }),
+  cardInput: createStripeCardInput(
+    stripeSdk,
+    requireSetting('EXPO_PUBLIC_STRIPE_PUBLISHABLE_KEY', process.env.EXPO_PUBLIC_STRIPE_PUBLISHABLE_KEY),
+  ),
   locationProvider: createExpoLocationProvider(Location),
   imagePicker: createCropImagePicker(ImageCropPicker),
   documentPicker: systemDocumentPicker,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../format';
 import { playSelectionHaptic } from '../ui/haptics';
@@ -21,7 +21,7 @@ interface WeekStripProps {
 /** A week of days at a time; the strip scrolls on to later weeks. */
 export function WeekStrip({ dates, selectedDate, onSelect, markedDates, markLabel }: WeekStripProps): ReactNode {
   const { colors } = useTheme();
-  const scrollViewRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const dayWidth = Math.max(MIN_TOUCH_SIZE, (useWindowDimensions().width - 2 * spacing.gutter) / VISIBLE_DAY_COUNT);
   const weekIndex = Math.floor(Math.max(0, dates.indexOf(selectedDate)) / VISIBLE_DAY_COUNT);
 

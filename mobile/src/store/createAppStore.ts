@@ -45,7 +45,13 @@ export function createAppStore(dependencies: AppDependencies): { store: Enhanced
   const cacheTransform = createCacheTransform(dependencies.appVersion, api.reducer(undefined, { type: 'init' }));
   const store = configureStore({
     reducer: persistReducer<RootState, UnknownAction>(
-      { key: 'root', storage: dependencies.storage, transforms: [cacheTransform], timeout: 0 },
+      {
+        key: 'root',
+        storage: dependencies.storage,
+        transforms: [cacheTransform],
+        blacklist: [liveSlice.name],
+        timeout: 0,
+      },
       rootReducer,
     ),
     // The development checks walk the whole cache on every action, and redux-persist's actions carry functions.

@@ -11,6 +11,7 @@ const PERSISTED_ENDPOINTS = [
   'getUpcomingBookings',
   'getPastBookings',
   'getAppointments',
+  'getShop',
   'getConversations',
 ];
 
