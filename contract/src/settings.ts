@@ -92,6 +92,7 @@ export const setupProgressSchema = z.object({
   hasUpcomingSession: z.boolean(),
   readerCount: z.int(),
   memberCount: z.int(),
+  hasImportedMembers: z.boolean(),
   hasInvitations: z.boolean(),
 });
 export type SetupProgress = z.infer<typeof setupProgressSchema>;

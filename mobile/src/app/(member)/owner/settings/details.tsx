@@ -1,0 +1,1 @@
+export { GymDetailsScreen as default } from '../../../../features/settings/GymDetailsScreen';

@@ -1,0 +1,1 @@
+export { TermsEditorScreen as default } from '../../../../features/settings/TermsEditorScreen';
