@@ -4,6 +4,11 @@ import { createPageSchema, gymTimeSchema, idSchema, pageQuerySchema, personSchem
 const reportTargetKindSchema = z.enum(['post', 'comment', 'message', 'profile']);
 export type ReportTargetKind = z.infer<typeof reportTargetKindSchema>;
 
+/** Messages and profiles can be reported but not hidden. */
+export function isHideableKind(targetKind: ReportTargetKind): boolean {
+  return targetKind === 'post' || targetKind === 'comment';
+}
+
 export const reportReasonSchema = z.enum(['spam', 'harassment', 'inappropriate', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 

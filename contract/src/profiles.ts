@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, createTextSchema, pageQuerySchema, personSchema } from './common.ts';
+import { createPageSchema, createTextSchema, personSchema } from './common.ts';
 
 const followStatusSchema = z.enum(['none', 'requested', 'following']);
 export type FollowStatus = z.infer<typeof followStatusSchema>;
@@ -30,7 +30,7 @@ export const profileSchema = memberSchema.extend({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const memberSearchQuerySchema = pageQuerySchema.extend({ name: createTextSchema(100).min(1) });
+export const memberSearchQuerySchema = z.object({ name: createTextSchema(100).min(1) });
 
 export const privacyRequestSchema = z.object({ isProfilePublic: z.boolean() });
 export type PrivacyRequest = z.infer<typeof privacyRequestSchema>;

@@ -1,4 +1,4 @@
-import type { ReportTargetKind } from '@gym/contract/moderation';
+import { isHideableKind, type ReportTargetKind } from '@gym/contract/moderation';
 import type { Transaction } from '../../database/database.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 
@@ -14,21 +14,15 @@ export interface ModeratedContent extends ModerationTarget {
   messageImageId?: string | null;
 }
 
-export const HIDEABLE_TABLES: Partial<Record<ReportTargetKind, 'posts' | 'comments'>> = {
-  post: 'posts',
-  comment: 'comments',
-};
-
 /** Hides a post or comment, or shows it again for a null `hiddenAt`. Messages and profiles are never hidden. */
 export async function setTargetHiddenAt(
   transaction: Transaction,
   { targetKind, targetId }: ModerationTarget,
   hiddenAt: Date | null,
 ): Promise<void> {
-  const tableName = HIDEABLE_TABLES[targetKind];
-  if (tableName) {
+  if (isHideableKind(targetKind)) {
+    const tableName = targetKind === 'post' ? 'posts' : 'comments';
     await transaction.updateTable(tableName).set({ hiddenAt }).where('id', '=', targetId).execute();
-    await publishLiveEvent(transaction, { type: 'dataChanged', topics: ['posts', 'comments'], audience: 'everyone' });
   }
 }
 

@@ -2,6 +2,7 @@ import type { ReportReason } from '@gym/contract/moderation';
 import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError } from '../../http/errors.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
+import { publishPostsChange } from '../posts/publishPostsChange.ts';
 import { publishModerationChange, setTargetHiddenAt, type ModeratedContent } from './moderationCases.ts';
 
 interface Report {
@@ -55,6 +56,7 @@ export async function reportContent(
       .executeTakeFirstOrThrow();
     if (reportCount >= settings.reportThreshold) {
       await setTargetHiddenAt(transaction, content, now);
+      await publishPostsChange(transaction);
     }
     await publishModerationChange(transaction);
   });

@@ -52,3 +52,12 @@ export function isPostVisibleTo(viewerId: string): RawBuilder<boolean> {
     and (posts.is_news or ${isContentVisibleTo(viewerId)})
   )`;
 }
+
+/** Requires `comments`. The caller checks the comment's post. */
+export function isCommentVisibleTo(viewerId: string): RawBuilder<boolean> {
+  return sql`(
+    comments.deleted_at is null
+    and (comments.hidden_at is null or comments.author_id = ${viewerId})
+    and ${hasNoBlockBetween(viewerId, sql.ref<string>('comments.authorId'))}
+  )`;
+}
