@@ -15,6 +15,7 @@ test.each([
   ['a name typed with decomposed accents', 'Mun\u0303oz'],
   ['the last name before the first name', 'muñoz inés'],
   ['part of a name', 'uno'],
+  ['initials', 'i m'],
   ['a phone number with other spacing', '612-34-56-78'],
   ['the last digits of a phone number', '5678'],
   ['a member number in lower case', 'a-0042'],
@@ -32,7 +33,7 @@ test('lists the holder of a member number before those whose phone number contai
   expect(await findLastNames('7042')).toEqual(['Number', 'Phone']);
 });
 
-test.each(['%', '_', '\\'])('treats %s as text and not as a wildcard', async (searchText) => {
+test.each(['%%%', '___', '\\'])('treats %s as text and not as a wildcard', async (searchText) => {
   await createMember();
 
   expect(await findLastNames(searchText)).toEqual([]);

@@ -5,12 +5,13 @@ create extension if not exists unaccent;
 create function normalize_search_text(search_text text) returns text language sql immutable parallel safe
 return lower(public.unaccent('public.unaccent'::regdictionary, search_text));
 
+-- A space precedes every word of search_name, so '% an%' matches the start of any of them.
 alter table users
-  add column search_name text not null generated always as (normalize_search_text(first_name || ' ' || last_name)) stored,
+  add column search_name text not null generated always as (normalize_search_text(' ' || first_name || ' ' || last_name)) stored,
   add column phone_digits text generated always as (regexp_replace(phone, '\D', '', 'g')) stored;
+-- No b-tree on search_name: the planner would walk it in order, which is slow for matches late in the alphabet.
 create index on users using gin (search_name gin_trgm_ops) with (fastupdate = off);
 create index on users using gin (phone_digits gin_trgm_ops) with (fastupdate = off);
-create index on users (search_name);
 create index on users (lower(member_number));
 
 -- The id makes an adjustment safe to retry; one adjustment can write a ledger row for each of several grants.

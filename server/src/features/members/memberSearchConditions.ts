@@ -1,10 +1,13 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 const PHONE_FRAGMENT_PATTERN = /^\+?[\d ().-]+$/;
-const MIN_PHONE_DIGIT_COUNT = 3;
+const MIN_PHONE_DIGIT_COUNT = 4;
+const TRIGRAM_LENGTH = 3;
 
-function escapeLikePattern(text: string): string {
-  return text.replaceAll(/[\\%_]/g, '\\$&');
+/** The trigram index finds a word shorter than TRIGRAM_LENGTH only at the start of a name. */
+function toLikePattern(word: string): string {
+  const escapedWord = word.replaceAll(/[\\%_]/g, '\\$&');
+  return word.length < TRIGRAM_LENGTH ? `% ${escapedWord}%` : `%${escapedWord}%`;
 }
 
 /** Every word of `searchText` occurs in the full name, ignoring case and accents. The query must select from `users`. */
@@ -12,7 +15,7 @@ export function matchesMemberName(searchText: string): RawBuilder<SqlBool> {
   const wordConditions = searchText
     .trim()
     .split(/\s+/)
-    .map((word) => sql`users.search_name like normalize_search_text(${`%${escapeLikePattern(word)}%`})`);
+    .map((word) => sql`users.search_name like normalize_search_text(${toLikePattern(word)})`);
   return sql`(${sql.join(wordConditions, sql` and `)})`;
 }
 
