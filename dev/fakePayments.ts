@@ -98,7 +98,7 @@ export function createFakePaymentGateway(): FakePaymentGateway {
         await saveCharge({ ...charge, refundedCents });
       }),
 
-    parseWebhook: (body, headers) => (headers[FAKE_SIGNATURE_HEADER] === signature ? JSON.parse(String(body)) : null),
+    parseWebhook: (body, headers) => (headers[FAKE_SIGNATURE_HEADER] === signature ? JSON.parse(body) : null),
 
     async sendEvent(event) {
       await gateway.sendWebhook?.(JSON.stringify(event), { [FAKE_SIGNATURE_HEADER]: signature });

@@ -12,6 +12,8 @@ import {
 } from './common.ts';
 import { shopPlanKindSchema } from './shop.ts';
 
+/** The app polls a pending order for this long. A later failure is sent as a notification. */
+export const PAYMENT_POLLING_SECONDS = 60;
 export const MAX_ITEM_QUANTITY = 10;
 export const MAX_WITHDRAWAL_TEXT_LENGTH = 500;
 const MAX_LINE_COUNT = 50;

@@ -25,5 +25,5 @@ export interface PaymentGateway {
   /** Repeating it with the same arguments refunds once. */
   refundCharge(chargeId: string, amountCents: number): Promise<void>;
   /** Returns null unless the gateway signed `body`. */
-  parseWebhook(body: Buffer | string, headers: Record<string, string | string[] | undefined>): PaymentEvent | null;
+  parseWebhook(body: string, headers: Record<string, string | string[] | undefined>): PaymentEvent | null;
 }

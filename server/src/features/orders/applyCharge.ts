@@ -1,4 +1,6 @@
 import { formatPrice } from '@gym/contract/money';
+import { PAYMENT_POLLING_SECONDS } from '@gym/contract/orders';
+import { differenceInSeconds } from 'date-fns';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Charge } from '../../ports/PaymentGateway.ts';
@@ -94,10 +96,12 @@ export async function applyCharge(dependencies: Dependencies, transaction: Trans
       chargeId: charge.id ?? order.chargeId,
       failureReason: charge.failureReason,
     });
-    await notifyBuyer(dependencies, transaction, order, {
-      title: `Payment for order #${order.orderNumber} failed`,
-      body: 'You have not been charged and your cart is saved.',
-    });
+    if (differenceInSeconds(dependencies.clock.now(), order.createdAt) >= PAYMENT_POLLING_SECONDS) {
+      await notifyBuyer(dependencies, transaction, order, {
+        title: `Payment for order #${order.orderNumber} failed`,
+        body: 'You have not been charged and your cart is saved.',
+      });
+    }
   } else {
     await updateOrder(transaction, order.id, {
       chargeId: charge.id,

@@ -6,13 +6,13 @@ import { handlePaymentEvent } from './handlePaymentEvent.ts';
 export const PAYMENT_WEBHOOK_PATH = '/payments/webhook';
 
 export function registerPaymentWebhookRoutes(server: Server, dependencies: Dependencies): void {
-  // The signature covers the raw bytes, so this scope does not parse JSON.
+  // The signature covers the body as sent, so this scope does not parse JSON.
   void server.register(async (scope) => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+    scope.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, done) => done(null, body));
 
     scope.post(PAYMENT_WEBHOOK_PATH, { config: { access: 'public' } }, async ({ body, headers }, reply) => {
-      const event = Buffer.isBuffer(body) ? dependencies.paymentGateway.parseWebhook(body, headers) : null;
+      const event = typeof body === 'string' ? dependencies.paymentGateway.parseWebhook(body, headers) : null;
       if (!event) {
         throw new BadRequestError('invalid_webhook', 'The signature header does not match the body');
       }

@@ -1,0 +1,88 @@
+import type { DB } from '@gym/server/database/schema';
+import type { Insertable } from 'kysely';
+
+/** The plans on sale besides those that `createDemoGym` adds. */
+export const demoCatalogue = {
+  quarter: {
+    kind: 'membership',
+    name: 'Unlimited season',
+    description: 'Three months of the gym floor and every class, for less.',
+    priceCents: 18_900,
+    durationDays: 90,
+    hasUnlimitedClasses: true,
+    artworkName: 'class-generic',
+  },
+  dropIn: {
+    kind: 'classPack',
+    name: 'Single class',
+    description: 'One credit, to try a class.',
+    priceCents: 1200,
+    durationDays: 30,
+    creditCount: 1,
+    artworkName: 'class-spinning',
+  },
+  twentyClassPack: {
+    kind: 'classPack',
+    name: '20-class pack',
+    description: 'Twenty credits at our best price.',
+    priceCents: 15_900,
+    durationDays: 180,
+    creditCount: 20,
+    artworkName: 'class-pilates',
+  },
+  massage: {
+    kind: 'massage',
+    name: 'Sports massage',
+    description: 'An hour of deep-tissue work on whatever training has tightened.',
+    priceCents: 4500,
+    artworkName: 'shop-massage',
+  },
+  nutrition: {
+    kind: 'nutrition',
+    name: 'Nutrition plan',
+    description: 'A consultation at the gym, and a four-week plan built around your training.',
+    priceCents: 5500,
+    artworkName: 'shop-nutrition',
+  },
+  bottle: {
+    kind: 'product',
+    name: 'Steel bottle',
+    description: '750 ml, double-walled. Keeps water cold for a day.',
+    priceCents: 1800,
+    stockCount: 42,
+    artworkName: 'shop-bottle',
+  },
+  shirt: {
+    kind: 'product',
+    name: 'Club T-shirt',
+    description: 'Light, quick-drying cotton blend. Choose your size at reception.',
+    priceCents: 2400,
+    stockCount: 3,
+    artworkName: 'shop-t-shirt',
+  },
+  whey: {
+    kind: 'product',
+    name: 'Whey, 900 g',
+    description: 'Vanilla. 30 servings with 24 g of protein each.',
+    priceCents: 3250,
+    vatBasisPoints: 1000,
+    stockCount: 17,
+    artworkName: 'shop-protein',
+  },
+  towel: {
+    kind: 'product',
+    name: 'Gym towel',
+    description: 'Soft cotton, sized for a bench.',
+    priceCents: 1200,
+    stockCount: 28,
+    artworkName: 'shop-towel',
+  },
+  gloves: {
+    kind: 'product',
+    name: 'Boxing gloves',
+    description: '12 oz, with a wide wrist strap.',
+    priceCents: 4900,
+    stockCount: 0,
+    artworkName: 'class-boxing',
+  },
+} satisfies Record<string, Insertable<DB['plans']>>;

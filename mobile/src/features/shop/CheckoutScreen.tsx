@@ -1,0 +1,84 @@
+import { formatPrice } from '@gym/contract/money';
+import type { Shop } from '@gym/contract/shop';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useGetShopQuery } from '../../api/shopApi';
+import { describePlan } from '../../components/orderText';
+import { QueryView } from '../../components/QueryView';
+import { useDependencies } from '../../dependencies';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Footer } from '../../ui/Footer';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { Section } from '../../ui/Section';
+import { SkeletonRows } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { EmptyCart, PendingPaymentNotice, PriceChangeNotices } from './CartNotices';
+import { SummaryCard } from './OrderSummary';
+import { useCart } from './useCart';
+import { usePayment } from './usePayment';
+
+function CheckoutContent({ shop: { plans, pendingOrderId } }: { shop: Shop }): ReactNode {
+  const { CardField } = useDependencies().cardInput;
+  const isOnline = useIsOnline();
+  const cart = useCart(plans);
+  const { isPaying, error, onCardChange, pay } = usePayment(cart);
+  if (cart.items.length === 0) {
+    return isPaying ? null : <EmptyCart />;
+  }
+
+  const lines = cart.items.map(({ line, plan, unitCents, problem }) => ({
+    ...line,
+    unitCents,
+    description: problem ?? (plan ? describePlan(plan) : ''),
+  }));
+  let notice = error && <Notice tone="danger" title={error.title} message={error.message} />;
+  let button: ButtonProps = {
+    title: `Pay ${formatPrice(cart.totalCents)}`,
+    icon: Lock,
+    isPending: isPaying,
+    isDisabled: !isOnline,
+    onPress: pay,
+  };
+  if (!isPaying && pendingOrderId && !error?.isCardError) {
+    notice = <PendingPaymentNotice />;
+    button = { title: 'See the payment', onPress: () => router.replace(`/checkout/${pendingOrderId}`) };
+  } else if (!isPaying && cart.hasProblem) {
+    notice = <Notice tone="danger" title="An item is no longer available" message="You have not been charged." />;
+    button = { title: 'Review the cart', onPress: () => router.dismissTo('/cart') };
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        <PriceChangeNotices items={cart.items} />
+        <SummaryCard lines={lines} totals={cart} />
+        <Section title="Pay by card">
+          <CardField hasError={error?.isCardError === true} isDisabled={isPaying} onChange={onCardChange} />
+        </Section>
+        <Text variant="detail" color="textSecondary">
+          Your card details go to the payment provider and never reach the gym.
+        </Text>
+      </ScrollBody>
+      <Footer>
+        {notice}
+        <Button {...button} />
+      </Footer>
+    </>
+  );
+}
+
+export function CheckoutScreen(): ReactNode {
+  const query = useGetShopQuery();
+
+  return (
+    <Screen title="Checkout">
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {(shop) => <CheckoutContent shop={shop} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { expect, test } from '@jest/globals';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press, renderApp } from './support/renderApp';
+import { server } from './support/serverProcess';
+import { openCheckoutWith, payWithTestCard } from './support/shopActions';
+
+async function openCheckout() {
+  const member = await server.createMember();
+  const pack = await server.createClassPack();
+  const app = await renderApp(member, { path: '/shop?tab=packs' });
+  await openCheckoutWith('10-class pack');
+  return { member, pack, app };
+}
+
+async function getOrders(member) {
+  return (await server.callApi(member, 'GET', '/orders')).items;
+}
+
+function waitUntilPersisted(app, text) {
+  return waitFor(() => expect(JSON.parse(app.storageEntries.get('persist:root')).cart).toContain(text));
+}
+
+test('the cart survives a restart', async () => {
+  const { app } = await openCheckout();
+  await waitUntilPersisted(app, '10-class pack');
+
+  await app.restart({ path: '/shop' });
+
+  expect(await screen.findByRole('button', { name: 'View cart · 1 item, €89.00' })).toBeOnTheScreen();
+});
+
+test('a double tap on Pay charges once', async () => {
+  await openCheckout();
+  await press('Test card: Approved');
+  const payButton = screen.getByRole('button', { name: 'Pay €89.00' });
+
+  await fireEvent.press(payButton);
+  await fireEvent.press(payButton);
+
+  await screen.findByText('You now have 10 credits.');
+  expect(await server.getFakeCharges()).toHaveLength(1);
+});
+
+test('a second card pays after the first was declined', async () => {
+  await openCheckout();
+  await payWithTestCard('Declined');
+  await screen.findByText('Your card was declined');
+
+  await payWithTestCard('Approved');
+
+  expect(await screen.findByText('You now have 10 credits.')).toBeOnTheScreen();
+});
+
+test('a price that changed at checkout is shown before anything is charged', async () => {
+  const { pack } = await openCheckout();
+  await screen.findByRole('button', { name: 'Pay €89.00' });
+  await server.updatePlanRow(pack, { priceCents: 9900 });
+
+  await payWithTestCard('Approved');
+
+  expect(await screen.findByRole('button', { name: 'Pay €99.00' })).toBeOnTheScreen();
+  expect(await server.getFakeCharges()).toEqual([]);
+});
+
+test('approving 3-D Secure completes the payment', async () => {
+  await openCheckout();
+  await payWithTestCard('3-D Secure');
+
+  await press('Approve');
+
+  expect(await screen.findByText('You now have 10 credits.')).toBeOnTheScreen();
+});
+
+test('rejecting 3-D Secure fails the payment and says why', async () => {
+  await openCheckout();
+  await payWithTestCard('3-D Secure');
+
+  await press('Reject');
+
+  expect(await screen.findByText('Your bank could not verify you')).toBeOnTheScreen();
+});
+
+test('a pending payment turns into a success when the bank confirms it', async () => {
+  const { member } = await openCheckout();
+  await payWithTestCard('Late confirmation');
+  await screen.findByText('Confirming your payment');
+
+  await server.settleFakeCharge((await getOrders(member))[0]);
+
+  expect(await screen.findByText('You now have 10 credits.')).toBeOnTheScreen();
+});
+
+test('a payment confirmed while the app was closed empties the cart', async () => {
+  const { member, app } = await openCheckout();
+  await payWithTestCard('Late confirmation');
+  await screen.findByText('Confirming your payment');
+  const [order] = await getOrders(member);
+  await waitUntilPersisted(app, order.id);
+  await screen.unmount();
+  await server.settleFakeCharge(order);
+
+  await renderApp(member, { path: '/cart', storageEntries: app.storageEntries });
+
+  expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});
