@@ -30,7 +30,7 @@ export async function loadDoorDemo(gym: DemoGym): Promise<void> {
     personaIds,
   } = gym;
   const readerId = crypto.randomUUID();
-  const createdAt = subDays(now, 200);
+  const createdAt = subDays(now, HISTORY_DAY_COUNT + 1);
 
   await database
     .insertInto('readers')
@@ -51,5 +51,16 @@ export async function loadDoorDemo(gym: DemoGym): Promise<void> {
       denialReason: 'membership_inactive',
       occurredAt: subHours(now, 15),
     })
+    .execute();
+  await database
+    .insertInto('auditEntries')
+    .values(
+      ['Main entrance', 'Car park door'].map((name) => ({
+        actorId: personaIds.owner,
+        category: 'settings',
+        summary: `Added the door reader "${name}"`,
+        createdAt: now,
+      })),
+    )
     .execute();
 }

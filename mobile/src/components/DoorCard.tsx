@@ -1,14 +1,15 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRequestDoorOpening } from '../hooks/useRequestDoorOpening';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { BUTTON_HEIGHT, radii, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { requestDoorOpening } from './doorRequests';
 
 export function DoorCard(): ReactNode {
   const { colors } = useTheme();
+  const requestDoorOpening = useRequestDoorOpening();
 
   return (
     <Touchable label="Open door" onPress={requestDoorOpening} style={[styles.card, { backgroundColor: colors.accent }]}>

@@ -3,8 +3,8 @@ import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { toApiError } from '../../api/apiError';
 import { useIssueDoorTokenMutation } from '../../api/doorApi';
-import { subscribeToDoorRequests } from '../../components/doorRequests';
 import { useDependencies } from '../../dependencies';
+import { subscribeToDoorRequests } from '../../hooks/useRequestDoorOpening';
 import { playOutcomeHaptic, playSelectionHaptic } from '../../ui/haptics';
 import { openDoor, type DoorOutcome } from './sequence/openDoor';
 

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { requestDoorOpening } from '../../components/doorRequests';
 import { useDependencies } from '../../dependencies';
+import { useRequestDoorOpening } from '../../hooks/useRequestDoorOpening';
 
 export function useDoorQuickAction(): void {
   const { quickActions } = useDependencies();
-  useEffect(() => quickActions.offerDoorAction(requestDoorOpening), [quickActions]);
+  const requestDoorOpening = useRequestDoorOpening();
+  useEffect(() => quickActions.offerDoorAction(requestDoorOpening), [quickActions, requestDoorOpening]);
 }

@@ -32,3 +32,5 @@ create table access_events (
 );
 create index on access_events (occurred_at) include (user_id) where result = 'granted';
 create index on access_events (user_id, occurred_at desc);
+
+create index on audit_entries (category, sequence_number desc);

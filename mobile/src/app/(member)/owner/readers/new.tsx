@@ -1,0 +1,1 @@
+export { AddReaderScreen as default } from '../../../../features/readers/AddReaderScreen';

@@ -1,0 +1,34 @@
+import type { Report } from '@gym/contract/reports';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { formatCount, formatFullName } from '../../format';
+import { Row, RowList } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+/** `31 h 05` */
+function formatHours(totalMinutes: number): string {
+  return `${Math.floor(totalMinutes / 60)} h ${String(totalMinutes % 60).padStart(2, '0')}`;
+}
+
+export function EmployeeHours({ employees }: { employees: Report['employeeHours'] }): ReactNode {
+  return (
+    <Section title="Trainer and staff hours">
+      {employees.length === 0 && <Text color="textSecondary">No shift was worked during this period.</Text>}
+      <RowList>
+        {employees.map((employee) => (
+          <Row
+            key={employee.id}
+            leading={<Avatar person={employee} />}
+            title={formatFullName(employee)}
+            subtitle={
+              formatCount(employee.shiftCount, 'shift') +
+              (employee.missedShiftCount > 0 ? ` · ${employee.missedShiftCount} missed` : '')
+            }
+            trailing={<Text variant="figure">{formatHours(employee.workedMinutes)}</Text>}
+          />
+        ))}
+      </RowList>
+    </Section>
+  );
+}
