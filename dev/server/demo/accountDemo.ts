@@ -34,7 +34,8 @@ const NOTIFICATIONS = [
 const UNREAD_HOURS = 30;
 
 export async function loadAccountDemo({ dependencies: { database }, personaIds, now }: DemoGym): Promise<void> {
-  const rows = [personaIds.credits, personaIds.unlimited].flatMap((userId) =>
+  const userIds = [personaIds.credits, personaIds.unlimited];
+  const rows = userIds.flatMap((userId) =>
     NOTIFICATIONS.map(({ ageHours, ...notification }) => ({
       ...notification,
       userId,
@@ -43,7 +44,7 @@ export async function loadAccountDemo({ dependencies: { database }, personaIds, 
     })),
   );
   // The list is in insertion order, so the notifications of the other demo data are inserted again among these.
-  const otherRows = await database.deleteFrom('notifications').returningAll().execute();
+  const otherRows = await database.deleteFrom('notifications').where('userId', 'in', userIds).returningAll().execute();
   const allRows = [...rows, ...otherRows.map(({ sequenceNumber: _sequenceNumber, ...row }) => row)];
   await database
     .insertInto('notifications')

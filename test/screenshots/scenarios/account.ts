@@ -16,7 +16,18 @@ async function deleteNotifications(gym) {
 export const scenarios = [
   { name: 'profile--active', persona, path: '/profile', expectedText: 'following' },
   { name: 'profile--expired', persona: 'expired', path: '/profile', expectedText: 'following' },
-  { name: 'profile--no-plan', persona: 'trainer', path: '/profile', expectedText: 'following' },
+  {
+    name: 'profile--no-plan',
+    persona: 'trainer',
+    path: '/profile',
+    async arrange(gym) {
+      await gym.database
+        .deleteFrom('memberships')
+        .where('userId', '=', await gym.getUserId('trainer'))
+        .execute();
+    },
+    expectedText: 'following',
+  },
   {
     name: 'profile--offline',
     persona,
