@@ -1,4 +1,5 @@
 import { useFormik, type FormikProps, type FormikValues } from 'formik';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { toApiError } from '../api/apiError';
 import { getErrorMessage } from '../api/getErrorMessage';
@@ -35,6 +36,7 @@ export function useForm<Values extends FormikValues, Output>({
   schema,
   onSubmit,
 }: FormOptions<Values, Output>): Form<Values> {
+  const [savedValues, setSavedValues] = useState<Values>();
   const formik = useFormik<Values>({
     initialValues,
     validate(values) {
@@ -46,6 +48,7 @@ export function useForm<Values extends FormikValues, Output>({
       setStatus(undefined);
       try {
         await onSubmit(schema.parse(values));
+        setSavedValues(values);
       } catch (error) {
         playOutcomeHaptic('error');
         const { field } = toApiError(error).details;
@@ -64,7 +67,7 @@ export function useForm<Values extends FormikValues, Output>({
     isSubmitting,
     setValues,
     resetForm,
-    isDirty: formik.dirty,
+    isDirty: formik.dirty && values !== savedValues,
     submitError: submitCount > 0 && !formik.isValid ? 'Check the fields marked in red.' : formik.status,
     submit: () => void formik.submitForm(),
     bindField: (name) => ({

@@ -1,4 +1,4 @@
-import { personalDataSchema } from '@gym/contract/users';
+import { personalDataSchema, type CurrentUser } from '@gym/contract/users';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -24,8 +24,7 @@ const formSchema = personalDataSchema.extend({
   areTermsAccepted: z.literal(true, 'Accept the terms to continue'),
 });
 
-export function OnboardingScreen(): ReactNode {
-  const user = useCurrentUser();
+function OnboardingForm({ user }: { user: CurrentUser }): ReactNode {
   const dispatch = useAppDispatch();
   const gymQuery = useGetGymQuery();
   const [completeOnboarding] = useCompleteOnboardingMutation();
@@ -77,4 +76,10 @@ export function OnboardingScreen(): ReactNode {
       <FormFooter form={form} title="Continue" />
     </Screen>
   );
+}
+
+export function OnboardingScreen(): ReactNode {
+  const user = useCurrentUser();
+  // An activation code switches the user, and the form starts again from that record.
+  return <OnboardingForm key={user.id} user={user} />;
 }

@@ -1,0 +1,42 @@
+import { createNotifications } from '@gym/server/features/notifications/createNotifications';
+import { startJobQueue, startJobWorkers } from '@gym/server/jobs/jobQueue';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { createMember } from '../../factories/users.ts';
+import { database, dependencies } from '../../testServer.ts';
+
+const POLL_OPTIONS = { timeout: 30_000 };
+
+async function startWorkers() {
+  const jobQueue = await startJobQueue(dependencies.databaseUrl, dependencies.logger);
+  onTestFinished(() => jobQueue.stop());
+  await startJobWorkers({ ...dependencies, jobQueue });
+}
+
+function enqueuePush(user) {
+  const notification = { userId: user.id, workflow: 'waitlist-promoted', title: 'You are in', body: 'Yoga', path: '/' };
+  return database
+    .transaction()
+    .execute((transaction) => createNotifications(dependencies, transaction, [notification]));
+}
+
+test('workers clear a backlog of 40 jobs', async () => {
+  const member = await createMember();
+  for (let index = 0; index < 40; index += 1) {
+    await enqueuePush(member);
+  }
+
+  await startWorkers();
+
+  await expect.poll(() => dependencies.notifier.messages.length, POLL_OPTIONS).toBe(40);
+});
+
+test('a job that fails is scheduled for a retry', async () => {
+  dependencies.notifier.isDown = true;
+  await startWorkers();
+
+  await enqueuePush(await createMember());
+
+  const stateQuery = sql`select state from pgboss.job where name = 'push-notifications'`;
+  await expect.poll(async () => (await stateQuery.execute(database)).rows, POLL_OPTIONS).toEqual([{ state: 'retry' }]);
+});
