@@ -1,5 +1,17 @@
-import { memberSearchResultsSchema, type MemberSearchResult } from '@gym/contract/members';
+import type { BookSessionRequest } from '@gym/contract/bookings';
+import {
+  memberDetailSchema,
+  memberSearchResultsSchema,
+  type CreditAdjustment,
+  type Freeze,
+  type MemberData,
+  type MemberDetail,
+  type MemberSearchResult,
+} from '@gym/contract/members';
+import { sessionSchema, timetableSchema, type Session, type Timetable } from '@gym/contract/sessions';
 import { api } from './api';
+
+type ForMember<Request> = Request & { memberId: string };
 
 const memberApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -9,7 +21,71 @@ const memberApi = api.injectEndpoints({
       providesTags: ['members'],
       keepUnusedDataFor: 30,
     }),
+    getMemberDetail: build.query<MemberDetail, string>({
+      query: (memberId) => ({ url: `/desk/members/${memberId}` }),
+      responseSchema: memberDetailSchema,
+      providesTags: ['members', 'orders', 'desk'],
+    }),
+    getMemberTimetable: build.query<Timetable, string>({
+      query: (memberId) => ({ url: `/desk/members/${memberId}/timetable` }),
+      responseSchema: timetableSchema,
+      providesTags: ['members', 'sessions'],
+    }),
+    createMember: build.mutation<unknown, MemberData & { id: string }>({
+      query: (body) => ({ url: '/desk/members', method: 'POST', body }),
+      invalidatesTags: ['members'],
+    }),
+    updateMember: build.mutation<unknown, ForMember<MemberData>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}`, method: 'PUT', body }),
+      invalidatesTags: ['members'],
+    }),
+    setMemberSuspension: build.mutation<unknown, ForMember<{ isSuspended: boolean }>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}/suspension`, method: 'PUT', body }),
+      invalidatesTags: ['members'],
+    }),
+    checkInMember: build.mutation<unknown, ForMember<{ id: string }>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}/check-ins`, method: 'POST', body }),
+      invalidatesTags: ['desk'],
+    }),
+    adjustMemberCredits: build.mutation<unknown, ForMember<CreditAdjustment>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}/credit-adjustments`, method: 'POST', body }),
+      invalidatesTags: ['members'],
+    }),
+    freezeMembership: build.mutation<unknown, ForMember<Freeze>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}/freezes`, method: 'POST', body }),
+      invalidatesTags: ['members'],
+    }),
+    endFreeze: build.mutation<unknown, ForMember<{ freezeId: string }>>({
+      query: ({ memberId, freezeId }) => ({ url: `/desk/members/${memberId}/freezes/${freezeId}`, method: 'DELETE' }),
+      invalidatesTags: ['members'],
+    }),
+    bookForMember: build.mutation<Session, ForMember<BookSessionRequest>>({
+      query: ({ memberId, ...body }) => ({ url: `/desk/members/${memberId}/bookings`, method: 'POST', body }),
+      responseSchema: sessionSchema,
+      invalidatesTags: ['members', 'sessions', 'desk'],
+    }),
+    cancelMemberBooking: build.mutation<unknown, ForMember<{ bookingId: string; isCreditLossAccepted: boolean }>>({
+      query: ({ memberId, bookingId, ...body }) => ({
+        url: `/desk/members/${memberId}/bookings/${bookingId}/cancellation`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['members', 'sessions', 'desk'],
+    }),
   }),
 });
 
-export const { useSearchDeskMembersQuery } = memberApi;
+export const {
+  useSearchDeskMembersQuery,
+  useGetMemberDetailQuery,
+  useGetMemberTimetableQuery,
+  useCreateMemberMutation,
+  useUpdateMemberMutation,
+  useSetMemberSuspensionMutation,
+  useCheckInMemberMutation,
+  useAdjustMemberCreditsMutation,
+  useFreezeMembershipMutation,
+  useEndFreezeMutation,
+  useBookForMemberMutation,
+  useCancelMemberBookingMutation,
+} = memberApi;

@@ -1,0 +1,1 @@
+export { BookForMemberScreen as default } from '../../../../../features/deskMembers/BookForMemberScreen';

@@ -1,0 +1,1 @@
+export { AdjustCreditsScreen as default } from '../../../../../features/deskMembers/AdjustCreditsScreen';

@@ -1,0 +1,1 @@
+export { MemberOrdersScreen as default } from '../../../../../features/deskOrders/MemberOrdersScreen';

@@ -1,0 +1,1 @@
+export { DeskSaleScreen as default } from '../../../../../features/deskOrders/DeskSaleScreen';

@@ -1,0 +1,1 @@
+export { DeclineWithdrawalScreen as default } from '../../../../../features/deskOrders/DeclineWithdrawalScreen';

@@ -1,0 +1,1 @@
+export { DeskOrderScreen as default } from '../../../../../features/deskOrders/DeskOrderScreen';

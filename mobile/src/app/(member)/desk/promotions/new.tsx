@@ -1,0 +1,1 @@
+export { NewPromotionScreen as default } from '../../../../features/promotions/NewPromotionScreen';

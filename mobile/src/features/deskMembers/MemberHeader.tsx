@@ -1,0 +1,34 @@
+import type { MemberDetail } from '@gym/contract/members';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { formatFullName } from '../../format';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+export function MemberHeader({ member }: { member: MemberDetail }): ReactNode {
+  const details = [
+    `No. ${member.memberNumber}`,
+    member.role !== 'member' && member.role,
+    !member.isLinked && 'not using the app',
+  ];
+
+  return (
+    <View style={styles.header}>
+      <Avatar person={member} size={60} />
+      <View style={styles.text}>
+        <Text variant="headline" role="heading">
+          {formatFullName(member)}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.xs },
+  text: { flex: 1 },
+});

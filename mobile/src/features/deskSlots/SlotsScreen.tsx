@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useGetSlotDayQuery } from '../../api/deskSlotApi';
+import { PlanningStrip } from '../../components/PlanningStrip';
+import { QueryView } from '../../components/QueryView';
+import { formatCount } from '../../format';
+import { useGymNow } from '../../hooks/useGymNow';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Footer } from '../../ui/Footer';
+import { RowList } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { Section } from '../../ui/Section';
+import { SkeletonRows } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { AppointmentRow } from './AppointmentRow';
+import { FreeSlotRow } from './FreeSlotRow';
+
+function SlotDayBody({ date }: { date: string }): ReactNode {
+  const query = useGetSlotDayQuery(date);
+
+  return (
+    <QueryView query={query} skeleton={<SkeletonRows leading="avatar" />}>
+      {({ appointments, slots }) => (
+        <ScrollBody onRefresh={query.refetch}>
+          {appointments.length + slots.length === 0 ? (
+            <EmptyState
+              artworkName="shop-massage"
+              title="Nothing planned"
+              message="Publish slots so that members can choose a time."
+            />
+          ) : (
+            <>
+              <Section title="Appointments">
+                {appointments.length === 0 && <Text color="textSecondary">Nobody has booked this day.</Text>}
+                <RowList>
+                  {appointments.map((appointment) => (
+                    <AppointmentRow key={appointment.id} appointment={appointment} />
+                  ))}
+                </RowList>
+              </Section>
+              <Section title="Unbooked slots" detail={formatCount(slots.length, 'slot')}>
+                <RowList>
+                  {slots.map((slot) => (
+                    <FreeSlotRow key={slot.id} slot={slot} />
+                  ))}
+                </RowList>
+              </Section>
+            </>
+          )}
+        </ScrollBody>
+      )}
+    </QueryView>
+  );
+}
+
+export function SlotsScreen(): ReactNode {
+  const { today } = useGymNow();
+  const [chosenDate, setChosenDate] = useState<string>();
+  const date = chosenDate ?? today;
+
+  return (
+    <Screen title="Appointments">
+      <PlanningStrip
+        selectedDate={date}
+        onSelect={setChosenDate}
+        isMarked={(otherDate) => otherDate === today}
+        markLabel="today"
+      />
+      <SlotDayBody key={date} date={date} />
+      <Footer>
+        <Button
+          title="Publish slots"
+          onPress={() => router.push({ pathname: '/desk/slots/new', params: { date: date < today ? today : date } })}
+        />
+      </Footer>
+    </Screen>
+  );
+}
