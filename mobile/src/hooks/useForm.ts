@@ -9,6 +9,7 @@ interface FormOptions<Values, Output> {
   initialValues: Values;
   /** The contract's schema, or one that converts the field values and pipes them into it. */
   schema: z.ZodType<Output>;
+  /** Resolves to false when the user backs out of a confirmation and nothing is saved. */
   onSubmit: (output: Output) => Promise<unknown>;
 }
 
@@ -47,8 +48,10 @@ export function useForm<Values extends FormikValues, Output>({
     async onSubmit(values, { setFieldError, setStatus }) {
       setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values));
-        setSavedValues(values);
+        const isSaved = (await onSubmit(schema.parse(values))) !== false;
+        if (isSaved) {
+          setSavedValues(values);
+        }
       } catch (error) {
         playOutcomeHaptic('error');
         const { field } = toApiError(error).details;
