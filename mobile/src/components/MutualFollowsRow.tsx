@@ -1,5 +1,33 @@
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useGetMutualFollowsInSessionQuery } from '../api/profileApi';
+import { Divider } from '../ui/Divider';
+import { Row } from '../ui/Row';
 
-export function MutualFollowsRow(_props: { sessionId: string }): ReactNode {
-  return null;
+const MAX_NAME_COUNT = 3;
+
+function describeAttendees(names: string[]): string {
+  if (names.length === 1) {
+    return `${names[0]} is going`;
+  }
+  if (names.length <= MAX_NAME_COUNT) {
+    return `${names.slice(0, -1).join(', ')} and ${names.at(-1)} are going`;
+  }
+  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
+  return `${shownNames.join(', ')} and ${names.length - shownNames.length} others are going`;
+}
+
+/** Names the user's mutual follows who have booked the session. Renders nothing when there are none. */
+export function MutualFollowsRow({ sessionId }: { sessionId: string }): ReactNode {
+  const { data } = useGetMutualFollowsInSessionQuery(sessionId);
+  if (!data || data.members.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <Divider />
+      <Row icon={Users} title={describeAttendees(data.members.map((member) => member.firstName))} />
+    </>
+  );
 }

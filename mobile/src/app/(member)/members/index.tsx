@@ -1,0 +1,1 @@
+export { FindMembersScreen as default } from '../../../features/memberProfiles/FindMembersScreen';

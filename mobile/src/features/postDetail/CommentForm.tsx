@@ -1,0 +1,82 @@
+import { countCharacters } from '@gym/contract/common';
+import { createCommentRequestSchema, MAX_COMMENT_LENGTH } from '@gym/contract/posts';
+import { randomUUID } from 'expo-crypto';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { useCreateCommentMutation } from '../../api/postApi';
+import { CharacterCounter } from '../../components/CharacterCounter';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { Footer } from '../../ui/Footer';
+import { FieldError } from '../../ui/form/Field';
+import { IconButton } from '../../ui/IconButton';
+import { useTheme } from '../../ui/theme';
+import { fonts, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+
+const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH - 50;
+
+export function CommentForm({
+  postId,
+  inputRef,
+}: {
+  postId: string;
+  inputRef: Ref<ComponentRef<typeof TextInput>>;
+}): ReactNode {
+  const { colors } = useTheme();
+  const [createComment] = useCreateCommentMutation();
+  const [commentId, setCommentId] = useState(randomUUID);
+  const form = useForm({
+    initialValues: { text: '' },
+    schema: createCommentRequestSchema.pick({ text: true }),
+    async onSubmit({ text }) {
+      await createComment({ id: commentId, postId, text }).unwrap();
+      setCommentId(randomUUID());
+      form.resetForm();
+      Keyboard.dismiss();
+    },
+  });
+  useDiscardGuard(form);
+  const { value, onChange, error } = form.bindField('text');
+
+  return (
+    <Footer>
+      <FieldError error={error ?? form.submitError} />
+      <View style={styles.row}>
+        <TextInput
+          ref={inputRef}
+          aria-label="Add a comment"
+          placeholder="Add a comment"
+          placeholderTextColor={colors.textSecondary}
+          value={value}
+          onChangeText={onChange}
+          multiline
+          maxFontSizeMultiplier={2}
+          style={[styles.input, { backgroundColor: colors.surface, color: colors.text }]}
+        />
+        <IconButton
+          icon={ArrowUp}
+          label="Send comment"
+          variant="primary"
+          isDisabled={value.trim() === '' || form.isSubmitting}
+          onPress={form.submit}
+        />
+      </View>
+      {countCharacters(value) > COUNTER_THRESHOLD && <CharacterCounter text={value} maxLength={MAX_COMMENT_LENGTH} />}
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 120,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    fontFamily: fonts.regular,
+    fontSize: 15,
+  },
+});
