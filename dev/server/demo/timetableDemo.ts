@@ -4,36 +4,14 @@ import type { Dependencies } from '@gym/server/dependencies';
 import { bookSession } from '@gym/server/features/bookings/bookSession';
 import { getGymContext, type GymContext } from '@gym/server/features/gym/gymQueries';
 import { getTimetable } from '@gym/server/features/timetable/getSessions';
-import { addDaysToDate, countDaysBetween, toInstant } from '@gym/server/gymTime';
-import { addMinutes, getISODay, parseISO, subDays } from 'date-fns';
+import { addDaysToDate, countDaysBetween, toGymDate, toInstant } from '@gym/server/gymTime';
+import { subDays } from 'date-fns';
 import { demoClasses, demoSlots, FULL_SLOT_TIME } from './demoClasses.ts';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
+import { extendDemoSeries } from './demoSeries.ts';
 
-const HISTORY_DAY_COUNT = 49;
-const FUTURE_DAY_COUNT = 14;
 const WAITLIST_LENGTH = 2;
 const FILL_RATIOS = [0.55, 0.7, 0.85, 0.25, 0.45, 0.6, 0.3];
-
-async function getOrCreateClassIds(database: Database): Promise<Map<string, string>> {
-  const classes = Object.values(demoClasses);
-  if (!(await database.selectFrom('classTypes').select('id').limit(1).executeTakeFirst())) {
-    await database
-      .insertInto('classTypes')
-      .values(classes.map(({ name, description, artworkName }) => ({ name, description, artworkName })))
-      .execute();
-    await database
-      .insertInto('rooms')
-      .values([...new Set(classes.map((demoClass) => demoClass.roomName))].map((name) => ({ name })))
-      .execute();
-  }
-  const rows = await database
-    .selectFrom('classTypes')
-    .select(['name', 'id'])
-    .unionAll(database.selectFrom('rooms').select(['name', 'id']))
-    .unionAll(database.selectFrom('users').select(['firstName as name', 'id']).where('role', '=', 'trainer'))
-    .execute();
-  return new Map(rows.map((row) => [row.name, row.id]));
-}
 
 function getBookingStatus(bookingIndex: number, capacity: number, isDone: boolean): BookingStatus {
   if (bookingIndex >= capacity) {
@@ -45,66 +23,48 @@ function getBookingStatus(bookingIndex: number, capacity: number, isDone: boolea
   return bookingIndex % 11 === 10 ? 'noShow' : 'attended';
 }
 
-async function createDay(
+/** Books members into each session of the demo slots that is open for booking, or over, and has no booking. */
+async function fillSessions(
   database: Database,
-  gym: GymContext,
-  date: string,
-  idsByName: Map<string, string>,
+  { settings, now, today }: GymContext,
   memberIds: string[],
 ): Promise<void> {
-  const dayIndex = countDaysBetween('2020-01-06', date);
-  const isBookingOpen = countDaysBetween(gym.today, date) < gym.settings.bookingWindowDays;
+  const sessions = await database
+    .selectFrom('sessions')
+    .innerJoin('sessionSeries', 'sessionSeries.id', 'sessions.seriesId')
+    .select(['sessions.id', 'startsAt', 'endsAt', 'sessions.capacity', 'startTime'])
+    .where('status', '<>', 'cancelled')
+    .where(
+      'startTime',
+      'in',
+      demoSlots.map((slot) => slot.time),
+    )
+    .where('startsAt', '<', toInstant(addDaysToDate(today, settings.bookingWindowDays), '00:00', settings.timeZone))
+    .where('sessions.id', 'not in', database.selectFrom('bookings').select('sessionId'))
+    .orderBy('startsAt')
+    .execute();
 
-  for (const [slotIndex, slot] of demoSlots.entries()) {
-    const { name, roomName, trainerFirstName, durationMinutes, capacity } = pickCyclically(
-      slot.classes,
-      getISODay(parseISO(date)) - 1,
-    );
-    const [classTypeId, roomId, trainerId] = [name, roomName, trainerFirstName].map((key) => idsByName.get(key));
-    // A class, room or trainer that was renamed in the app gets no new sessions.
-    if (!classTypeId || !roomId || !trainerId) {
-      continue;
-    }
-
-    const startsAt = toInstant(date, slot.time, gym.settings.timeZone);
-    const endsAt = addMinutes(startsAt, durationMinutes);
-    const isDone = endsAt < gym.now;
-    const session = await database
-      .insertInto('sessions')
-      .values({
-        classTypeId,
-        roomId,
-        trainerId,
-        startsAt,
-        endsAt,
-        capacity,
-        creditCost: 1,
-        status: isDone ? 'done' : 'scheduled',
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-
-    if (isBookingOpen) {
-      const bookingCount =
-        slot.time === FULL_SLOT_TIME
-          ? capacity + WAITLIST_LENGTH
-          : Math.round(capacity * pickCyclically(FILL_RATIOS, dayIndex + slotIndex + 5));
-      const bookings = Array.from({ length: bookingCount }, (_, index) => ({
-        sessionId: session.id,
-        userId: pickCyclically(memberIds, dayIndex * 7 + slotIndex * 19 + index),
-        status: getBookingStatus(index, capacity, isDone),
-        isCoveredByMembership: index < capacity,
-        createdAt: subDays(startsAt, gym.settings.bookingWindowDays),
-      }));
-      await database.insertInto('bookings').values(bookings).execute();
-    }
+  for (const { id, startsAt, endsAt, capacity, startTime } of sessions) {
+    const dayIndex = countDaysBetween('2020-01-06', toGymDate(startsAt, settings.timeZone));
+    const slotIndex = demoSlots.findIndex((slot) => slot.time === startTime);
+    const bookingCount =
+      startTime === FULL_SLOT_TIME
+        ? capacity + WAITLIST_LENGTH
+        : Math.round(capacity * pickCyclically(FILL_RATIOS, dayIndex + slotIndex + 5));
+    const bookings = Array.from({ length: Math.min(Math.max(1, bookingCount), memberIds.length) }, (_, index) => ({
+      sessionId: id,
+      userId: pickCyclically(memberIds, dayIndex * 7 + slotIndex * 19 + index),
+      status: getBookingStatus(index, capacity, endsAt < now),
+      isCoveredByMembership: index < capacity,
+      createdAt: subDays(startsAt, settings.bookingWindowDays),
+    }));
+    await database.insertInto('bookings').values(bookings).execute();
   }
 }
 
-/** Adds classes and bookings on each day without any, so that the gym looks lived in whenever it is started. */
+/** Adds the classes and bookings since the last start, so that the gym looks lived in whenever it is started. */
 export async function extendDemoTimetable({ database, clock }: Dependencies): Promise<void> {
   const gym = await getGymContext(database, clock);
-  const idsByName = await getOrCreateClassIds(database);
   const members = await database
     .selectFrom('users')
     .select('id')
@@ -114,24 +74,12 @@ export async function extendDemoTimetable({ database, clock }: Dependencies): Pr
     .orderBy('memberNumber')
     .execute();
 
-  for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset < FUTURE_DAY_COUNT; dayOffset += 1) {
-    const date = addDaysToDate(gym.today, dayOffset);
-    const existingSession = await database
-      .selectFrom('sessions')
-      .select('id')
-      .where('startsAt', '>=', toInstant(date, '00:00', gym.settings.timeZone))
-      .where('startsAt', '<', toInstant(date, '24:00', gym.settings.timeZone))
-      .executeTakeFirst();
-    if (!existingSession) {
-      await createDay(
-        database,
-        gym,
-        date,
-        idsByName,
-        members.map((member) => member.id),
-      );
-    }
-  }
+  await extendDemoSeries(database, gym);
+  await fillSessions(
+    database,
+    gym,
+    members.map((member) => member.id),
+  );
 }
 
 async function createHistory(

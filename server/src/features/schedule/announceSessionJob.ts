@@ -12,7 +12,7 @@ export const announceSessionJob: Job<{ sessionId: string }> = {
       .selectFrom('sessions')
       .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
       .innerJoin('users', 'users.id', 'sessions.trainerId')
-      .select(['name', 'firstName', 'startsAt', 'seriesId'])
+      .select(['name', 'firstName', 'startsAt', 'seriesId', 'trainerId'])
       .where('sessions.id', '=', sessionId)
       .where('status', '=', 'scheduled')
       .executeTakeFirst();
@@ -34,6 +34,7 @@ export const announceSessionJob: Job<{ sessionId: string }> = {
         transaction,
         recipients.map(({ id }) => ({
           userId: id,
+          senderId: session.trainerId,
           workflow: 'new-class',
           title: `New class: ${session.name}`,
           body: `With ${session.firstName}, ${session.seriesId ? 'every week from' : 'on'} ${start}.`,

@@ -9,7 +9,7 @@ import { describeSession } from '../bookings/chargeBooking.ts';
 import { markBookingCancelled } from '../bookings/markBookingCancelled.ts';
 import { promoteWaitlist } from '../bookings/promoteWaitlist.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
-import { createNotifications } from '../notifications/createNotifications.ts';
+import { createNotifications, type NewNotification } from '../notifications/createNotifications.ts';
 import { findTrainerBooking, isMoved, isNotifiable, type SessionChange } from './planSessionUpdate.ts';
 import { resetAttendance } from './scheduleQueries.ts';
 import { getStaffSession } from './staffSessions.ts';
@@ -20,7 +20,7 @@ async function describeChange(
   change: SessionChange,
   previousDescription: string,
   gym: GymContext,
-): Promise<{ title: string; body: string }> {
+): Promise<Pick<NewNotification, 'title' | 'body' | 'senderId'>> {
   const { current, updated } = change;
   const session = await getStaffSession(transaction, current.id, gym);
   const differences = [
@@ -32,6 +32,7 @@ async function describeChange(
     current.roomId !== updated.roomId && `in ${session.roomName}`,
   ];
   return {
+    senderId: current.trainerId === updated.trainerId ? undefined : updated.trainerId,
     title: isMoved(change) ? 'Class moved' : 'Class changed',
     body: `${previousDescription} is now ${differences.filter(Boolean).join(', ')}.`,
   };

@@ -22,7 +22,7 @@ export async function getShiftHistory(
     database,
     (eb) =>
       eb.and([
-        eb('userId', '=', userId),
+        eb('shifts.userId', '=', userId),
         eb('plannedStartsAt', '>=', toInstant(`${month}-01`, '00:00', timeZone)),
         eb('plannedStartsAt', '<', toInstant(`${nextMonth}-01`, '00:00', timeZone)),
       ]),
@@ -44,7 +44,7 @@ export async function getWorkOverview({ database, clock }: Dependencies, userId:
       database,
       (eb) =>
         eb.and([
-          eb('userId', '=', userId),
+          eb('shifts.userId', '=', userId),
           eb('plannedStartsAt', '<', rangeEndsAt),
           eb('plannedEndsAt', '>', dayStartsAt).or('status', '=', 'open'),
         ]),

@@ -19,8 +19,13 @@ export async function getShifts(database: Database, filter: ShiftFilter, gym: Gy
     .selectFrom('shifts')
     .where(filter)
     .innerJoin('users', 'users.id', 'shifts.userId')
+    .leftJoin('formerEmployees', 'formerEmployees.userId', 'shifts.userId')
     .selectAll('shifts')
-    .select(['firstName', 'lastName', 'avatarImageId'])
+    .select(({ fn }) => [
+      fn.coalesce('formerEmployees.firstName', 'users.firstName').as('firstName'),
+      fn.coalesce('formerEmployees.lastName', 'users.lastName').as('lastName'),
+      'avatarImageId',
+    ])
     .orderBy('plannedStartsAt')
     .orderBy('searchName')
     .execute();

@@ -1,0 +1,1 @@
+export { ShiftPlannerScreen as default } from '../../../../features/shiftPlanner/ShiftPlannerScreen';

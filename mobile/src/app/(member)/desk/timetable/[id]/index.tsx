@@ -1,0 +1,1 @@
+export { ManageSessionScreen as default } from '../../../../../features/schedule/ManageSessionScreen';

@@ -1,0 +1,1 @@
+export { TimetableEditorScreen as default } from '../../../../features/schedule/TimetableEditorScreen';

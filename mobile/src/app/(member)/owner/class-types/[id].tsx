@@ -1,0 +1,1 @@
+export { ClassTypeScreen as default } from '../../../../features/facilities/ClassTypeScreen';

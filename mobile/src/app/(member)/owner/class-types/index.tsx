@@ -1,0 +1,1 @@
+export { ClassTypesScreen as default } from '../../../../features/facilities/ClassTypesScreen';

@@ -1,0 +1,55 @@
+import type { StaffSession } from '@gym/contract/schedule';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClockTime } from '../format';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { useIsCompact } from '../ui/useIsCompact';
+import { Thumbnail } from './Artwork';
+
+interface StaffSessionRowProps {
+  session: StaffSession;
+  /** One line each, under the class name. */
+  details: string[];
+  onPress: () => void;
+}
+
+export function StaffSessionRow({ session, details, onPress }: StaffSessionRowProps): ReactNode {
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const startTime = formatClockTime(session.startsAt);
+
+  return (
+    <Touchable
+      label={[`${session.classType.name} at ${startTime}`, ...details].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Text variant="figure" style={styles.time}>
+        {startTime}
+      </Text>
+      {!isCompact && <Thumbnail subject={session.classType} size={52} />}
+      <View style={styles.text}>
+        <Text variant="name" style={session.status === 'cancelled' && styles.cancelled}>
+          {session.classType.name}
+        </Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        ))}
+      </View>
+      <ChevronRight size={18} color={colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  time: { minWidth: 50 },
+  text: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

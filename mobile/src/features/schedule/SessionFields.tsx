@@ -1,0 +1,66 @@
+import type { PlanningOptions } from '@gym/contract/planning';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import { formatFullName } from '../../format';
+import type { Form } from '../../hooks/useForm';
+import { useGymNow } from '../../hooks/useGymNow';
+import { DateTimeField } from '../../ui/form/DateTimeField';
+import { SelectField } from '../../ui/form/SelectField';
+import { TextField } from '../../ui/form/TextField';
+import { radii, spacing } from '../../ui/tokens';
+import type { SessionValues } from './sessionForm';
+
+const DEFAULT_ARTWORK = { artworkName: 'class-generic', imageId: null } as const;
+
+interface SessionFieldsProps {
+  bindField: (name: keyof SessionValues) => ReturnType<Form<SessionValues>['bindField']>;
+  options: PlanningOptions;
+  onRoomChange: (roomId: string) => void;
+}
+
+export function SessionFields({ bindField, options, onRoomChange }: SessionFieldsProps): ReactNode {
+  const { today } = useGymNow();
+  const classType = options.classTypes.find(({ id }) => id === bindField('classTypeId').value);
+
+  return (
+    <>
+      <Artwork subject={classType ?? DEFAULT_ARTWORK} style={styles.artwork} />
+      <SelectField
+        label="Class"
+        options={options.classTypes.map(({ id, name }) => ({ value: id, title: name }))}
+        {...bindField('classTypeId')}
+      />
+      <DateTimeField label="Date" mode="date" initialValue={today} {...bindField('date')} />
+      <DateTimeField label="Start" mode="time" initialValue="18:00" {...bindField('startTime')} />
+      <SelectField
+        label="Trainer"
+        options={options.employees.map((employee) => ({ value: employee.id, title: formatFullName(employee) }))}
+        {...bindField('trainerId')}
+      />
+      <SelectField
+        label="Room"
+        options={options.rooms.map(({ id, name }) => ({ value: id, title: name }))}
+        {...bindField('roomId')}
+        onChange={onRoomChange}
+      />
+      <View style={styles.numbers}>
+        <View style={styles.number}>
+          <TextField label="Minutes" inputMode="numeric" {...bindField('durationMinutes')} />
+        </View>
+        <View style={styles.number}>
+          <TextField label="Spots" inputMode="numeric" {...bindField('capacity')} />
+        </View>
+        <View style={styles.number}>
+          <TextField label="Credits" inputMode="numeric" {...bindField('creditCost')} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { height: 96, borderRadius: radii.card },
+  numbers: { flexDirection: 'row', gap: spacing.sm },
+  number: { flex: 1 },
+});
