@@ -10,6 +10,7 @@ import { buildDevelopmentServer } from './buildDevelopmentServer.ts';
 import { confirmLateChargesAfterDelay } from './connectFakePayments.ts';
 import { createFakeDependencies } from './createFakeDependencies.ts';
 import { loadDemoGym } from './demo/loadDemoGym.ts';
+import { addCurrentDemoShifts } from './demo/scheduleDemo.ts';
 import { extendDemoTimetable } from './demo/timetableDemo.ts';
 import {
   createEmptyDatabase,
@@ -51,7 +52,12 @@ const dependencies = await createFakeDependencies({
 });
 
 const isEmpty = !(await dependencies.database.selectFrom('users').select('id').limit(1).executeTakeFirst());
-await (isEmpty ? loadDemoGym(dependencies) : extendDemoTimetable(dependencies));
+if (isEmpty) {
+  await loadDemoGym(dependencies);
+} else {
+  await extendDemoTimetable(dependencies);
+  await addCurrentDemoShifts(dependencies);
+}
 
 const previewOrigin = `http://localhost:${options['app-port']}`;
 const server = await buildDevelopmentServer(
