@@ -33,5 +33,8 @@ export function createFakeImagePicker({ controls }: FakeContext): ImagePicker {
       }
       return Array.from({ length: Math.min(PHOTO_COUNTS[outcome], maxCount) }, getNextPhoto);
     },
+
+    // Data URIs leave no file behind.
+    deleteTemporaryFiles: () => Promise.resolve(),
   };
 }

@@ -10,7 +10,7 @@ function hasErrorCode(error: unknown, code: string): boolean {
 
 /** `library` is the default export of react-native-image-crop-picker. */
 export function createCropImagePicker(
-  library: Pick<typeof ImageCropPicker, 'openPicker' | 'openCropper'>,
+  library: Pick<typeof ImageCropPicker, 'openPicker' | 'openCropper' | 'clean'>,
 ): ImagePicker {
   async function pickPaths(maxCount: number): Promise<string[]> {
     if (maxCount === 1) {
@@ -48,5 +48,7 @@ export function createCropImagePicker(
       }
       return files;
     },
+
+    deleteTemporaryFiles: () => library.clean(),
   };
 }
