@@ -30,6 +30,7 @@ function EditSessionForm({ session, options }: { session: StaffSession; options:
         showToast({ tone: 'success', message: 'Timetable updated' });
         router.back();
       }
+      return savedSession !== null;
     },
   });
   useDiscardGuard(form);

@@ -42,6 +42,7 @@ export function NewClosureScreen(): ReactNode {
         showToast({ tone: 'success', message: 'Closure added' });
         router.back();
       }
+      return isConfirmed;
     },
   });
   useDiscardGuard(form);

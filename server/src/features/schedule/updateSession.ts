@@ -2,8 +2,10 @@ import type { Impact, SessionDetails, UpdateSessionRequest } from '@gym/contract
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getBookingClosesAt } from '../bookings/bookingRules.ts';
-import type { BookingRow } from '../bookings/bookingQueries.ts';
+import { lockSession, type BookingRow } from '../bookings/bookingQueries.ts';
+import { describeSession } from '../bookings/chargeBooking.ts';
 import { getGymContext, type GymContext } from '../gym/gymQueries.ts';
+import { createNotifications } from '../notifications/createNotifications.ts';
 import { applySessionChange } from './applySessionChange.ts';
 import { countMembers } from './countMembers.ts';
 import {
@@ -62,6 +64,25 @@ async function updateSeries(
   }
 }
 
+async function notifyNewTrainer(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  sessionId: string,
+  isWeekly: boolean,
+  { settings }: GymContext,
+): Promise<void> {
+  const session = await lockSession(transaction, sessionId);
+  await createNotifications(dependencies, transaction, [
+    {
+      userId: session.trainerId,
+      workflow: 'schedule-change',
+      title: 'You have a new class to teach',
+      body: `${describeSession(session, settings)}${isWeekly ? ', and the following weeks' : ''}.`,
+      path: `/work/attendees/${sessionId}`,
+    },
+  ]);
+}
+
 /** Edits sessions in place, so their bookings stay. */
 export function updateSession(
   dependencies: Dependencies,
@@ -78,8 +99,12 @@ export function updateSession(
     );
 
     const gym = await getGymContext(transaction, dependencies.clock);
-    for (const change of await planSessionUpdate(transaction, session, request, gym)) {
+    const changes = await planSessionUpdate(transaction, session, request, gym);
+    for (const change of changes) {
       await applySessionChange(dependencies, transaction, change, gym);
+    }
+    if (request.trainerId !== session.trainerId) {
+      await notifyNewTrainer(dependencies, transaction, sessionId, changes.length > 1, gym);
     }
     if (request.scope === 'following' && session.seriesId) {
       await updateSeries(transaction, session.seriesId, toSessionDetails(session, gym.settings.timeZone), request);
