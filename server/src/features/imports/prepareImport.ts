@@ -102,10 +102,11 @@ export async function prepareImport(
   for (const { rowNumber, member, keyHashes } of rows) {
     const plan = member.planName ? plans.get(toComparisonKey(member.planName)) : undefined;
     const holder = numberHolders.get(member.memberNumber ?? '');
-    const newMember = { ...member, plan, keyHashes };
+    const planName = plan?.name ?? member.planName;
+    const newMember = { ...member, planName, plan, keyHashes };
     const duplicateProblem = duplicateRows.get(rowNumber);
     const planProblem = findPlanProblem(newMember, today);
-    members.push({ ...member, planName: plan?.name ?? member.planName });
+    members.push({ ...member, planName });
 
     if (duplicateProblem) {
       errors.push({ row: rowNumber, ...duplicateProblem });
