@@ -51,3 +51,21 @@ export async function terminateListenConnections() {
     where datname = current_database() and application_name = ${LISTENER_APPLICATION_NAME}`.execute(database);
   return rows.length;
 }
+
+let secondDeviceMessage;
+
+/** For screen tests, which cannot hold a socket of this process: connects a device that waits for one message. */
+export async function connectSecondDevice(user) {
+  const device = await connectDevice(user);
+  const request = new Promise((resolve) =>
+    server.server.on('request', ({ url }) => url.endsWith('/messages') && resolve(performance.now())),
+  );
+  secondDeviceMessage = device
+    .waitForFrame('message')
+    .then(async (frame) => ({ frame, delayMs: performance.now() - (await request) }));
+}
+
+/** `delayMs` runs from the arrival of the sender's request. */
+export function waitForSecondDeviceMessage() {
+  return secondDeviceMessage;
+}

@@ -49,7 +49,11 @@ export function PlanForm({ planId, initialValues, submitTitle, children }: PlanF
   return (
     <>
       <ScrollBody>
-        <ArtworkField label="Picture" {...form.bindField('artwork')} />
+        <ArtworkField
+          label="Picture"
+          category={initialValues.kind === 'product' ? 'shop' : undefined}
+          {...form.bindField('artwork')}
+        />
         <TextField label="Name" {...form.bindField('name')} />
         <View style={styles.columns}>
           <View style={styles.column}>

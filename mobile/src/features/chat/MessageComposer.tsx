@@ -6,7 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import type { Photo } from '../../api/uploadFile';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePickPhotos } from '../../hooks/usePickPhotos';
@@ -19,6 +19,8 @@ import { useTheme } from '../../ui/theme';
 import { fonts, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/tokens';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
+const LINE_HEIGHT = 20;
+const MAX_FONT_SCALE = 2;
 
 export function MessageComposer({ address, bottomInset }: { address: ChatAddress; bottomInset: number }): ReactNode {
   const { colors } = useTheme();
@@ -27,6 +29,8 @@ export function MessageComposer({ address, bottomInset }: { address: ChatAddress
   const [text, setText] = useState('');
   const [photo, setPhoto] = useState<Photo | null>(null);
 
+  // An empty input gets this height, because a multiline input can keep its grown height after it is cleared.
+  const singleLineHeight = 2 * spacing.md + LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const characterCount = countCharacters(text.trim());
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
   const hasContent = characterCount > 0 || photo !== null;
@@ -66,10 +70,10 @@ export function MessageComposer({ address, bottomInset }: { address: ChatAddress
           multiline
           value={text}
           onChangeText={setText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.input,
-            text === '' && styles.emptyInput,
+            text === '' && { height: singleLineHeight },
             { color: colors.text, backgroundColor: colors.surface },
           ]}
         />
@@ -101,6 +105,4 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
   },
-  // A multiline input otherwise keeps its grown height after it is cleared.
-  emptyInput: { height: MIN_TOUCH_SIZE },
 });
