@@ -58,7 +58,7 @@ export function summarizeOrderItems({ items }: Order): string {
 function describeGrant({ kind, quantity, creditCount, remainingCreditCount, validUntil }: OrderItem): string {
   if (kind === 'classPack') {
     const balance = `${remainingCreditCount} of ${formatCount(quantity * (creditCount ?? 0), 'credit')} left`;
-    return validUntil && remainingCreditCount > 0 ? `${balance}, until ${formatDate(validUntil)}` : balance;
+    return validUntil && remainingCreditCount > 0 ? `${balance}\nUntil ${formatDate(validUntil)}` : balance;
   }
   return validUntil ? `Until ${formatDate(validUntil)}` : formatCount(quantity, 'appointment');
 }
@@ -66,7 +66,7 @@ function describeGrant({ kind, quantity, creditCount, remainingCreditCount, vali
 /** One line on the item's fulfilment. */
 export function describeOrderItem(item: OrderItem): string {
   const descriptions = {
-    pending: 'Not paid',
+    pending: 'Payment not confirmed',
     granted: describeGrant(item),
     readyForPickup: 'Ready for pickup at reception',
     collected: 'Collected',

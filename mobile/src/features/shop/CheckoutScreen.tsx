@@ -1,6 +1,6 @@
 import { formatPrice } from '@gym/contract/money';
 import type { Shop } from '@gym/contract/shop';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useGetShopQuery } from '../../api/shopApi';
@@ -25,9 +25,13 @@ function CheckoutContent({ shop: { plans, pendingOrderId } }: { shop: Shop }): R
   const { CardField } = useDependencies().cardInput;
   const isOnline = useIsOnline();
   const cart = useCart(plans);
-  const { isPaying, error, onCardChange, pay } = usePayment(cart);
+  const { orderId, isCardComplete, isPaying, error, onCardChange, pay } = usePayment(cart);
+  if (cart.items.length === 0 && !orderId) {
+    return <EmptyCart />;
+  }
   if (cart.items.length === 0) {
-    return isPaying ? null : <EmptyCart />;
+    // Only a paid order empties the cart. If `pay` has ended, the response to that payment was lost.
+    return isPaying ? null : <Redirect href={`/checkout/${orderId}`} />;
   }
 
   const lines = cart.items.map(({ line, plan, unitCents, problem }) => ({
@@ -59,12 +63,14 @@ function CheckoutContent({ shop: { plans, pendingOrderId } }: { shop: Shop }): R
         <Section title="Pay by card">
           <CardField hasError={error?.isCardError === true} isDisabled={isPaying} onChange={onCardChange} />
         </Section>
+        {isCardComplete && notice}
         <Text variant="detail" color="textSecondary">
           Your card details go to the payment provider and never reach the gym.
         </Text>
       </ScrollBody>
       <Footer>
-        {notice}
+        {/* Until a card is entered, the field may be scrolled out of view. */}
+        {!isCardComplete && notice}
         <Button {...button} />
       </Footer>
     </>

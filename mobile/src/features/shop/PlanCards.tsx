@@ -15,7 +15,7 @@ import { Touchable } from '../../ui/Touchable';
 import { getPlanAvailability, getPlanCategory } from './planText';
 import { useAddToCart } from './useAddToCart';
 
-const BANNER_ASPECT_RATIO = 2.5;
+const BANNER_ASPECT_RATIO = 2;
 
 /** Covers the card's artwork from outside its touch target. Once no more can be added, the button opens the cart. */
 function AddButtonOverlay({ plan, aspectRatio }: { plan: ShopPlan; aspectRatio: number }): ReactNode {

@@ -89,8 +89,8 @@ export function ShopScreen(): ReactNode {
   );
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={244} radius={radii.hero} />
-      <SkeletonBlock height={244} radius={radii.hero} />
+      <SkeletonBlock height={280} radius={radii.hero} />
+      <SkeletonBlock height={280} radius={radii.hero} />
     </Skeleton>
   );
 

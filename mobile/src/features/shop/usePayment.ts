@@ -40,6 +40,9 @@ function describeRequestError(error: unknown): PaymentError {
 }
 
 interface Payment {
+  /** The latest attempt made from this screen. */
+  orderId: string | null;
+  isCardComplete: boolean;
   isPaying: boolean;
   error: PaymentError | null;
   onCardChange: (card: { isComplete: boolean }) => void;
@@ -53,6 +56,7 @@ export function usePayment(cart: Cart): Payment {
   const unsettledOrderId = useAppSelector((state) => state.cart.orderId);
   const [checkOut] = useCheckOutMutation();
   const [cancelPayment] = useCancelPaymentMutation();
+  const [orderId, setOrderId] = useState<string | null>(null);
   const [isCardComplete, setIsCardComplete] = useState(false);
   const [isPaying, setIsPaying] = useState(false);
   const [error, setError] = useState<PaymentError | null>(null);
@@ -62,6 +66,7 @@ export function usePayment(cart: Cart): Payment {
   async function submitOrder(paymentMethodToken: string): Promise<Order> {
     const id = unsettledOrderId ?? randomUUID();
     dispatch(paymentStarted(id));
+    setOrderId(id);
     const lines = cart.items.map(({ line, unitCents }) => ({
       planId: line.planId,
       quantity: line.quantity,
@@ -118,5 +123,5 @@ export function usePayment(cart: Cart): Payment {
     setError(null);
   }
 
-  return { isPaying, error, onCardChange, pay };
+  return { orderId, isCardComplete, isPaying, error, onCardChange, pay };
 }
