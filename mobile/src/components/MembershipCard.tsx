@@ -65,7 +65,7 @@ export function MembershipCard({
   const color = isValid ? 'ink' : 'text';
   const title = planName ?? 'No membership';
   const endLabel = status === 'expired' ? 'Ended' : 'Ends';
-  const numberText = [gymName, `No. ${memberNumber}`].filter(Boolean).join(' · ');
+  const numberText = [gymName, `No.\u00A0${memberNumber}`].filter(Boolean).join(' · ');
 
   return (
     <View accessible style={[styles.card, { backgroundColor: isValid ? colors.accent : colors.surfaceElevated }]}>

@@ -44,7 +44,7 @@ async function clearImageCaches(): Promise<void> {
 
 /** Erases the user's data from this device. A step that fails does not stop the others. */
 export function clearAuthSession(): ServiceThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore, pushClient, fileSharer }) => {
+  return async (dispatch, _getState, { tokenStore, pushClient, fileSharer, imagePicker }) => {
     const tokenRemoval = tokenStore.setTokens(null);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
@@ -52,6 +52,7 @@ export function clearAuthSession(): ServiceThunk<Promise<void>> {
       tokenRemoval,
       pushClient.unregisterDevice(),
       fileSharer.deleteSharedFiles(),
+      imagePicker.deleteTemporaryFiles(),
       clearImageCaches(),
     ]);
   };

@@ -111,6 +111,12 @@ export function deleteAccount(
   { userId, actorId, isPostTextErased }: AccountDeletion,
 ): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
+    // Comes first, because orders are locked before users.
+    await transaction
+      .updateTable('orders')
+      .set({ withdrawalReason: '', withdrawalReply: '' })
+      .where('userId', '=', userId)
+      .execute();
     if (!(await lockDeletableUser(transaction, userId))) {
       return;
     }
@@ -127,11 +133,6 @@ export function deleteAccount(
     for (const table of ERASED_TABLES) {
       await transaction.deleteFrom(table).where('userId', '=', userId).execute();
     }
-    await transaction
-      .updateTable('orders')
-      .set({ withdrawalReason: '', withdrawalReply: '' })
-      .where('userId', '=', userId)
-      .execute();
     await transaction.updateTable('accessEvents').set({ userId: null }).where('userId', '=', userId).execute();
     await transaction
       .updateTable('users')

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotifications } from '../notifications/createNotifications.ts';
+import { notifyStaff } from '../notifications/notifyStaff.ts';
 
 async function hasUpcomingWork(transaction: Transaction, userId: string, now: Date): Promise<boolean> {
   const work = await transaction
@@ -20,26 +20,6 @@ async function hasUpcomingWork(transaction: Transaction, userId: string, now: Da
     .limit(1)
     .execute();
   return work.length > 0;
-}
-
-async function notifyStaff(dependencies: Dependencies, transaction: Transaction, deletedUserId: string): Promise<void> {
-  const staff = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('role', 'in', ['staff', 'owner'])
-    .where('id', '<>', deletedUserId)
-    .execute();
-  await createNotifications(
-    dependencies,
-    transaction,
-    staff.map(({ id }) => ({
-      userId: id,
-      workflow: 'account-update',
-      title: "An employee's account was deleted",
-      body: 'Their classes and appointments now show "Former member". Find a substitute or cancel them.',
-      path: '/desk/timetable',
-    })),
-  );
 }
 
 /** Removes the user's future shifts and slots. Past shifts stay, with the name. Call it before the name is erased. */
@@ -71,6 +51,11 @@ export async function endEmployment(
     .execute();
 
   if (await hasUpcomingWork(transaction, userId, now)) {
-    await notifyStaff(dependencies, transaction, userId);
+    await notifyStaff(dependencies, transaction, {
+      workflow: 'account-update',
+      title: "An employee's account was deleted",
+      body: 'Their classes and appointments now show "Former member". Find a substitute or cancel them.',
+      path: '/desk/timetable',
+    });
   }
 }

@@ -11,7 +11,7 @@ export function registerMonitoringRoutes(server: Server, { errorReporter }: Depe
     { config: { access: 'public', rateLimit: { max: REPORTS_PER_MINUTE } }, schema: { body: appErrorSchema } },
     (request, reply) => {
       const { name, message, stack, platform, appVersion, role } = request.body;
-      request.log.warn({ platform, appVersion, role }, 'The app reported an error');
+      request.log.warn({ errorName: name, platform, appVersion, role }, 'The app reported an error');
       errorReporter.reportError(Object.assign(new Error(message), { name, stack }), {
         source: `app ${platform} ${appVersion}`,
         role,
