@@ -36,7 +36,8 @@ function describeBookings({ status, bookedCount, capacity, waitlistCount, isWeek
 
 export function TimetableEditorScreen(): ReactNode {
   const { today } = useGymNow();
-  const [date, setDate] = useState(today);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const date = chosenDate ?? today;
   const query = useGetScheduleDayQuery(date);
   const closures = query.data?.closures ?? [];
   const closure = findClosure(closures, date);
@@ -50,7 +51,7 @@ export function TimetableEditorScreen(): ReactNode {
     >
       <PlanningStrip
         selectedDate={date}
-        onSelect={setDate}
+        onSelect={setChosenDate}
         isMarked={(day) => findClosure(closures, day) !== undefined}
         markLabel="gym closed"
       />

@@ -82,7 +82,9 @@ function PlanDay({
 }
 
 export function ShiftPlannerScreen(): ReactNode {
-  const [date, setDate] = useState(useGymNow().today);
+  const { today } = useGymNow();
+  const [chosenDate, setChosenDate] = useState<string>();
+  const date = chosenDate ?? today;
   const query = useGetShiftPlanQuery(date);
   const shiftsToCorrect = query.data?.shiftsToCorrect ?? [];
 
@@ -90,7 +92,7 @@ export function ShiftPlannerScreen(): ReactNode {
     <Screen title="Shift planner">
       <PlanningStrip
         selectedDate={date}
-        onSelect={setDate}
+        onSelect={setChosenDate}
         isMarked={(day) => shiftsToCorrect.some((shift) => getGymDate(shift.plannedStartsAt) === day)}
         markLabel="shift to correct"
       />

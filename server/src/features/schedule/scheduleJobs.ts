@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { formatDayAndTime } from '../../gymTime.ts';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { getGymContext, type GymContext } from '../gym/gymQueries.ts';
-import { createNotifications } from '../notifications/createNotifications.ts';
+import { notifyStaff } from '../notifications/notifyStaff.ts';
 import { announceSessionJob } from './announceSessionJob.ts';
 import { findConflict, isClosedOn } from './findConflict.ts';
 import { findUnavailableAssignment } from './planningOptions.ts';
@@ -23,23 +23,12 @@ async function notifyStaffOfSkippedSession(
     .select('name')
     .where('id', '=', columns.classTypeId)
     .executeTakeFirstOrThrow();
-  const staff = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('role', 'in', ['staff', 'owner'])
-    .where('deletedAt', 'is', null)
-    .execute();
-  await createNotifications(
-    dependencies,
-    transaction,
-    staff.map(({ id }) => ({
-      userId: id,
-      workflow: 'schedule-change',
-      title: 'A weekly class was left out',
-      body: `${name} could not be added on ${formatDayAndTime(columns.startsAt, settings.timeZone)}: its room or trainer is not available.`,
-      path: '/desk/timetable',
-    })),
-  );
+  await notifyStaff(dependencies, transaction, {
+    workflow: 'schedule-change',
+    title: 'A weekly class was left out',
+    body: `${name} could not be added on ${formatDayAndTime(columns.startsAt, settings.timeZone)}: its room or trainer is not available.`,
+    path: '/desk/timetable',
+  });
 }
 
 function extendSeries(dependencies: Dependencies, seriesId: string, gym: GymContext): Promise<void> {
