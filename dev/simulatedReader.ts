@@ -7,7 +7,7 @@ export const SIMULATED_READER_KEY = 'd00d'.repeat(16);
 const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTE_COUNT = 3;
 
-export interface SimulatedLink {
+interface SimulatedLink {
   subscribe(onNotification: (payload: string) => void): void;
   /** A write with response, which arrives whole at any MTU. Resolves once the reader has its reply. */
   write(payload: string): Promise<void>;

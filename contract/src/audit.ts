@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, gymTimeSchema, idSchema, pageQuerySchema, personSchema } from './common.ts';
 
-export const auditCategorySchema = z.enum(['money', 'credits', 'membership', 'account', 'shift', 'settings']);
+const auditCategorySchema = z.enum(['money', 'credits', 'membership', 'account', 'shift', 'settings']);
 export type AuditCategory = z.infer<typeof auditCategorySchema>;
 
 export const auditQuerySchema = pageQuerySchema.extend({ category: auditCategorySchema.optional() });

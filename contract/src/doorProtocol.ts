@@ -13,7 +13,7 @@ export const doorTokenValueSchema = z.string().regex(/^[0-9a-f]{32}$/);
 const doorRequestSchema = z.object({ t: doorTokenValueSchema, u: idSchema });
 export type DoorRequest = z.infer<typeof doorRequestSchema>;
 
-export const denialReasonSchema = z.enum([
+const denialReasonSchema = z.enum([
   'expired',
   'token_used',
   'token_invalid',

@@ -12,6 +12,7 @@ export const configurationSchema = z.object({
   READER_KEY: z
     .string('Expected the key that add-reader printed')
     .regex(/^[0-9a-f]{64}$/, 'Expected 64 hexadecimal characters'),
-  RELAY_GPIO: z.coerce.number().int().min(2).max(27).default(17),
+  // GPIO 0 to 8 are pulled high at boot, which would unlock the door.
+  RELAY_GPIO: z.coerce.number().int().min(9).max(27).default(17),
   RELAY_PULSE_MS: z.coerce.number().int().min(100).max(30_000).default(3000),
 });

@@ -2,9 +2,9 @@ export type BluetoothState = 'ready' | 'permissionRequired' | 'permissionDenied'
 
 export type ScanFailure = 'permissionDenied' | 'poweredOff' | 'locationOff' | 'scanThrottled' | 'scanFailed';
 
-export type SettingsPage = 'app' | 'bluetooth' | 'location';
+type SettingsPage = 'app' | 'bluetooth' | 'location';
 
-export interface ScanListener {
+interface ScanListener {
   /** Called for every advertisement. `rssi` is in dBm. */
   onAdvertisement: (readerId: string, rssi: number) => void;
   onFailure: (failure: ScanFailure) => void;
