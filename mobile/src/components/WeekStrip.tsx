@@ -24,10 +24,11 @@ export function WeekStrip({ dates, selectedDate, onSelect, markedDates, markLabe
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const dayWidth = Math.max(MIN_TOUCH_SIZE, (useWindowDimensions().width - 2 * spacing.gutter) / VISIBLE_DAY_COUNT);
   const weekIndex = Math.floor(Math.max(0, dates.indexOf(selectedDate)) / VISIBLE_DAY_COUNT);
+  const weekOffset = weekIndex * VISIBLE_DAY_COUNT * dayWidth;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: weekIndex * VISIBLE_DAY_COUNT * dayWidth });
-  }, [dayWidth, weekIndex]);
+    scrollViewRef.current?.scrollTo({ x: weekOffset });
+  }, [weekOffset]);
 
   function selectDate(date: string): void {
     playSelectionHaptic();
@@ -42,6 +43,8 @@ export function WeekStrip({ dates, selectedDate, onSelect, markedDates, markLabe
       showsHorizontalScrollIndicator={false}
       snapToInterval={dayWidth}
       decelerationRate="fast"
+      // The effect above can run before the days are laid out.
+      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: weekOffset, animated: false })}
       style={styles.strip}
       contentContainerStyle={styles.days}
     >
