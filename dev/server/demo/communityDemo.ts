@@ -75,7 +75,7 @@ function getDemoPosts(gym: DemoGym): DemoPost[] {
       achievementCount: 12,
     },
     {
-      authorId: getMemberId(gym, 7),
+      authorId: getMemberId(gym, 6),
       hoursAgo: 9,
       likeCount: 14,
       text: 'Intervals on the track before work.',

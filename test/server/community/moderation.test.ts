@@ -11,7 +11,7 @@ import {
 import { downloadImage, uploadImage } from '../../factories/media.ts';
 import { createMember, createOwner, createStaff, createTrainer } from '../../factories/users.ts';
 
-const FLAGGED_TEXT = 'What a fucking mess';
+const FLAGGED_TEXT = 'That last set kicked my ass';
 
 async function isVisibleToMembers(post) {
   return (await sendRequest(await createMember(), 'GET', `/posts/${post.id}`)).status === 200;

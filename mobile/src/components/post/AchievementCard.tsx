@@ -19,13 +19,7 @@ const APPEARANCES: Record<AchievementKind, { icon: LucideIcon; color: string }> 
   other: { icon: Target, color: artworkImages['class-generic'].color },
 };
 
-export function AchievementCard({
-  achievement,
-  label = 'Achievement',
-}: {
-  achievement: Achievement;
-  label?: string;
-}): ReactNode {
+export function AchievementCard({ achievement }: { achievement: Achievement }): ReactNode {
   const { colors } = useTheme();
   const { icon: Icon, color } = APPEARANCES[achievement.kind];
 
@@ -33,7 +27,7 @@ export function AchievementCard({
     <View accessible style={[styles.card, { backgroundColor: color }]}>
       <View style={styles.text}>
         <Text variant="label" color="ink">
-          {label}
+          Achievement
         </Text>
         <Text variant="title" color="ink">
           {formatAchievement(achievement)}

@@ -3,16 +3,16 @@ import { createCommentRequestSchema, MAX_COMMENT_LENGTH } from '@gym/contract/po
 import { randomUUID } from 'expo-crypto';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { useCreateCommentMutation } from '../../api/postApi';
 import { CharacterCounter } from '../../components/CharacterCounter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { Footer } from '../../ui/Footer';
 import { FieldError } from '../../ui/form/Field';
+import { MessageInput } from '../../ui/form/MessageInput';
 import { IconButton } from '../../ui/IconButton';
-import { useTheme } from '../../ui/theme';
-import { fonts, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 
 const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH - 50;
 
@@ -23,7 +23,6 @@ export function CommentForm({
   postId: string;
   inputRef: Ref<ComponentRef<typeof TextInput>>;
 }): ReactNode {
-  const { colors } = useTheme();
   const [createComment] = useCreateCommentMutation();
   const [commentId, setCommentId] = useState(randomUUID);
   const form = useForm({
@@ -38,27 +37,18 @@ export function CommentForm({
   });
   useDiscardGuard(form);
   const { value, onChange, error } = form.bindField('text');
+  const hasText = value.trim() !== '';
 
   return (
     <Footer>
       <FieldError error={error ?? form.submitError} />
       <View style={styles.row}>
-        <TextInput
-          ref={inputRef}
-          aria-label="Add a comment"
-          placeholder="Add a comment"
-          placeholderTextColor={colors.textSecondary}
-          value={value}
-          onChangeText={onChange}
-          multiline
-          maxFontSizeMultiplier={2}
-          style={[styles.input, { backgroundColor: colors.surface, color: colors.text }]}
-        />
+        <MessageInput ref={inputRef} label="Add a comment" value={value} onChange={onChange} />
         <IconButton
           icon={ArrowUp}
           label="Send comment"
-          variant="primary"
-          isDisabled={value.trim() === '' || form.isSubmitting}
+          variant={hasText ? 'primary' : 'elevated'}
+          isDisabled={!hasText || form.isSubmitting}
           onPress={form.submit}
         />
       </View>
@@ -69,14 +59,4 @@ export function CommentForm({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 120,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    fontFamily: fonts.regular,
-    fontSize: 15,
-  },
 });
