@@ -117,3 +117,27 @@ test('an appointment that has started can be marked as done', async () => {
 
   expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
+
+test("published slots appear in the day's list", async () => {
+  await openDesk('/desk/slots');
+  await screen.findByText('Monday 11 Jan');
+
+  await press('Publish slots');
+  await press('With');
+  await press('Carla Mendes');
+  await press('Publish');
+
+  expect(await screen.findByText('3 slots')).toBeOnTheScreen();
+});
+
+test('a sent promotion appears in the history', async () => {
+  await openDesk('/desk/promotions');
+
+  await press(/^Send a promotion/);
+  await fillField('Headline', 'Winter offer');
+  await fillField('Message', 'Class packs cost less until Sunday.');
+  await press('Send promotion');
+  await press('Send now');
+
+  expect(await screen.findByText('Today 10:00 · Carla · pushed to 0 members')).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
+import type { Person } from '@gym/contract/common';
+import type { Database } from '@gym/server/database/database';
 import { adjustCredits } from '@gym/server/features/members/adjustCredits';
 import { createMember } from '@gym/server/features/members/saveMember';
 import { freezeMembership } from '@gym/server/features/memberships/freezeMembership';
 import { addDaysToDate } from '@gym/server/gymTime';
-import { subDays } from 'date-fns';
+import { generateSecret, hashSecret } from '@gym/server/secrets';
+import { addYears, subDays } from 'date-fns';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
 const PROMOTIONS = [
@@ -21,6 +24,42 @@ const PROMOTIONS = [
     pushRecipientCount: 41,
   },
 ];
+
+const OPTED_IN_MEMBER_COUNT = 43;
+
+/** Gives each member a signed-in device and turns their promotions on. */
+async function optInToPromotions(database: Database, members: Person[], now: Date): Promise<void> {
+  const authSessions = await database
+    .insertInto('authSessions')
+    .values(
+      members.map(({ id }) => ({
+        userId: id,
+        refreshTokenHash: hashSecret(generateSecret()),
+        expiresAt: addYears(now, 1),
+        createdAt: now,
+      })),
+    )
+    .returning('id')
+    .execute();
+  await database
+    .insertInto('deviceTokens')
+    .values(authSessions.map(({ id }) => ({ token: `ExponentPushToken[${id}]`, authSessionId: id, platform: 'ios' })))
+    .execute();
+  await database
+    .insertInto('notificationPreferences')
+    .values(
+      members.map(({ id }) => ({
+        userId: id,
+        arePromotionsEnabled: true,
+        areRemindersEnabled: false,
+        areNewClassesEnabled: false,
+        areScheduleChangesEnabled: false,
+        areMessagesEnabled: false,
+        reminderLeadMinutes: 60,
+      })),
+    )
+    .execute();
+}
 
 /** A member with no smartphone, a planned freeze, and earlier promotions. */
 export async function loadDeskDemo({ dependencies, personaIds, members, now, today }: DemoGym): Promise<void> {
@@ -48,6 +87,7 @@ export async function loadDeskDemo({ dependencies, personaIds, members, now, tod
     endsOn: addDaysToDate(today, 34),
   });
 
+  await optInToPromotions(dependencies.database, members.slice(0, OPTED_IN_MEMBER_COUNT), now);
   await dependencies.database
     .insertInto('promotions')
     .values(

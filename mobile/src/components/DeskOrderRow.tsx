@@ -10,15 +10,18 @@ import { getOrderStatusTag, summarizeOrderItems } from './orderText';
 /** An order in a staff list. `buyerName` is shown where the list mixes members. */
 export function DeskOrderRow({ order, buyerName }: { order: Order; buyerName?: string }): ReactNode {
   const [firstItem] = order.items;
-  const details = `#${order.orderNumber} · ${formatDate(order.createdAt, 'd MMM')} · ${getOrderStatusTag(order).title}`;
+  const itemNames = summarizeOrderItems(order);
+  const subtitleLines = [
+    buyerName && itemNames,
+    `#${order.orderNumber} · ${formatDate(order.createdAt, 'd MMM')} · ${formatPrice(order.totalCents)}`,
+    getOrderStatusTag(order).title,
+  ];
 
   return (
     <Row
       leading={firstItem && <Thumbnail subject={firstItem} size={56} />}
-      title={buyerName ?? summarizeOrderItems(order)}
-      subtitle={buyerName ? `${summarizeOrderItems(order)}\n${details}` : details}
-      value={formatPrice(order.totalCents)}
-      valueColor="text"
+      title={buyerName ?? itemNames}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={() => router.push(`/desk/orders/${order.id}`)}
     />
   );

@@ -49,7 +49,7 @@ function FreezeForm({ member }: { member: MemberDetail }): ReactNode {
         {endsOn ? (
           <ChangePreview
             label="Membership ends"
-            currentValue={formatDate(endsOn)}
+            currentValue={formatDate(endsOn, freeze && 'd MMM')}
             nextValue={freeze ? format(addDays(parseISO(endsOn), dayCount), 'd MMM yyyy') : null}
           />
         ) : null}

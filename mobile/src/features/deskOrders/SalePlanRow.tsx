@@ -1,11 +1,9 @@
 import { formatPrice } from '@gym/contract/money';
 import type { ShopPlan } from '@gym/contract/shop';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Thumbnail } from '../../components/Artwork';
 import { describePlan } from '../../components/orderText';
 import { getMaxQuantity, QuantityStepper } from '../../components/QuantityStepper';
-import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 
 function describeForSale(plan: ShopPlan): string {
@@ -30,21 +28,7 @@ export function SalePlanRow({
       title={plan.name}
       subtitle={`${formatPrice(plan.priceCents)}\n${describeForSale(plan)}`}
       trailing={
-        quantity > 0 ? (
-          <QuantityStepper
-            name={plan.name}
-            quantity={quantity}
-            maxQuantity={getMaxQuantity(plan)}
-            onChange={onChange}
-          />
-        ) : (
-          <IconButton
-            icon={Plus}
-            label={`Add ${plan.name}`}
-            isDisabled={plan.stockCount === 0}
-            onPress={() => onChange(1)}
-          />
-        )
+        <QuantityStepper name={plan.name} quantity={quantity} maxQuantity={getMaxQuantity(plan)} onChange={onChange} />
       }
     />
   );

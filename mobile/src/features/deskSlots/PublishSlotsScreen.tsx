@@ -26,7 +26,7 @@ const MINUTE_OPTIONS = [15, 30, 45, 60, 75, 90, 120].map((minutes) => ({
   value: String(minutes),
   title: `${minutes} min`,
 }));
-const WEEK_OPTIONS = [1, 2, 4, 8, 12].map((weekCount) => ({
+const WEEK_OPTIONS = [1, 2, 4, 8].map((weekCount) => ({
   value: String(weekCount),
   title: weekCount === 1 ? 'This day only' : `Weekly for ${weekCount} weeks`,
 }));
