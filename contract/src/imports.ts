@@ -35,7 +35,7 @@ export const IMPORT_FIELD_TITLES: Record<ImportField, string> = {
   creditCount: 'Credits',
 };
 
-export const dateFieldSchema = importFieldSchema.extract(['birthDate', 'endsOn']);
+const dateFieldSchema = importFieldSchema.extract(['birthDate', 'endsOn']);
 export type DateField = z.infer<typeof dateFieldSchema>;
 
 export const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);

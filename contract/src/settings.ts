@@ -31,7 +31,7 @@ export const gymDetailsSchema = z.object({
   longitude: createCoordinateSchema(180),
 });
 
-export const weeklyHoursSchema = openingHoursSchema
+const weeklyHoursSchema = openingHoursSchema
   .max(7)
   .refine((days) => new Set(days.map((day) => day.weekday)).size === days.length, 'List each day once')
   .refine((days) => days.every((day) => day.opensAt < day.closesAt), 'Closing time must be after opening time');

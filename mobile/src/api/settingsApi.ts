@@ -14,7 +14,7 @@ const settingsApi = api.injectEndpoints({
     getSetupProgress: build.query<SetupProgress, void>({
       query: () => ({ url: '/setup' }),
       responseSchema: setupProgressSchema,
-      providesTags: ['gym', 'facilities', 'plans', 'team', 'schedule', 'readers', 'members', 'imports'],
+      providesTags: ['gym', 'facilities', 'plans', 'team', 'sessions', 'readers', 'members', 'imports'],
     }),
     getSettings: build.query<Settings, void>({
       query: () => ({ url: '/settings' }),

@@ -1,5 +1,4 @@
 import { runImportJob } from '@gym/server/features/imports/importJobs';
-import { createOwner } from '@gym/server/features/team/createOwner';
 import { fillField, press, waitForText } from '../../preview/support/pageActions.ts';
 
 function createImportScenario(state, fileName, act, expectedText) {
@@ -90,7 +89,6 @@ export const scenarios = [
     name: 'owner-team--default',
     persona: 'owner',
     path: '/owner/team',
-    arrange: (gym) => createOwner(gym.dependencies),
     expectedText: 'Trainers',
   },
   {

@@ -152,6 +152,22 @@ test('imports two relatives who share an e-mail address', async () => {
   expect(await getMemberRecords()).toHaveLength(2);
 });
 
+test('imports a child with the name and address of a parent who was imported earlier', async () => {
+  await importMemberFile(owner, [HEADER, ROW]);
+
+  await importMemberFile(owner, [HEADER, ROW, ROW.replace('0042', '0043')]);
+
+  expect(await getMemberRecords()).toMatchObject([{ memberNumber: '0042' }, { memberNumber: '0043' }]);
+});
+
+test('creates no duplicate when a spreadsheet has dropped the zeros of a number', async () => {
+  await importMemberFile(owner, ['ID,Name', '0042,Lucía Muñoz']);
+
+  await importMemberFile(owner, ['ID,Name', '42,Lucía Muñoz']);
+
+  expect(await getMemberRecords()).toHaveLength(1);
+});
+
 test('reports a member number that the file repeats', async () => {
   const { errors } = await previewMemberFile(owner, [HEADER, ROW, '0042,Joel,Prat,,,,']);
 
@@ -181,16 +197,14 @@ test('reports progress after each batch', async () => {
   );
   const createdCounts = [];
 
-  await database
-    .transaction()
-    .execute((transaction) =>
-      importMembers(transaction, clock, {
-        actorId: null,
-        table,
-        options: {},
-        onProgress: (createdCount) => createdCounts.push(createdCount),
-      }),
-    );
+  await database.transaction().execute((transaction) =>
+    importMembers(transaction, clock, {
+      actorId: null,
+      table,
+      options: {},
+      onProgress: (createdCount) => createdCounts.push(createdCount),
+    }),
+  );
 
   expect(createdCounts).toEqual([0, 500]);
 });

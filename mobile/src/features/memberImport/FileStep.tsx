@@ -79,8 +79,8 @@ export function FileStep({ onUploaded }: { onUploaded: (upload: Upload) => void 
             title="Only names are required"
             subtitle="Member number, e-mail, phone, date of birth, plan, end date and credits come too"
           />
-          <Row icon={Eye} title="You check it first" subtitle="Nothing is saved or sent until you say so" />
-          <Row icon={Repeat} title="Safe to repeat" subtitle="Members who are already imported stay as they are" />
+          <Row icon={Eye} title="You check it first" subtitle="Nobody is added or e-mailed until you say so" />
+          <Row icon={Repeat} title="Safe to repeat" subtitle="Imported members stay as they are" />
         </RowList>
       </ScrollBody>
       <Footer>

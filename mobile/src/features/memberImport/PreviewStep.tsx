@@ -29,12 +29,16 @@ interface PreviewStepProps {
   onStarted: () => void;
 }
 
+function hasOpenDateQuestion({ dateQuestions }: ImportPreview, { dateOrders }: ImportOptions): boolean {
+  return dateQuestions.some(({ field }) => !dateOrders?.[field]);
+}
+
 /** Why the import cannot start, in the owner's words. */
-function findObstacle(preview: ImportPreview, { dateOrders }: ImportOptions): string | null {
+function findObstacle(preview: ImportPreview, options: ImportOptions): string | null {
   if (!preview.hasNameColumns) {
     return 'Under Columns, choose where the names are.';
   }
-  if (preview.dateQuestions.some(({ field }) => !dateOrders?.[field])) {
+  if (hasOpenDateQuestion(preview, options)) {
     return 'Under Summary, choose how the dates are written.';
   }
   return preview.newCount === 0 ? 'The file has nobody new to add.' : null;
@@ -82,13 +86,17 @@ function PreviewBody({
               }
             />
           ))}
-          <PreviewSummary
-            preview={preview}
-            fileName={upload.fileName}
-            onShowColumns={() => setTab('columns')}
-            onShowErrors={() => setTab('errors')}
-          />
-          <SampleMembers members={preview.sampleMembers} totalCount={preview.newCount} />
+          {!hasOpenDateQuestion(preview, options) && (
+            <>
+              <PreviewSummary
+                preview={preview}
+                fileName={upload.fileName}
+                onShowColumns={() => setTab('columns')}
+                onShowErrors={() => setTab('errors')}
+              />
+              <SampleMembers members={preview.sampleMembers} totalCount={preview.newCount} />
+            </>
+          )}
         </ScrollBody>
       )}
       {tab === 'columns' && (

@@ -41,9 +41,7 @@ function OpeningHoursForm({ settings }: { settings: Settings }): ReactNode {
   return (
     <>
       <ScrollBody>
-        <Text color="textSecondary">
-          Members can open the door during these hours, and employees at any time. Tap a day to change it.
-        </Text>
+        <Text color="textSecondary">Members can open the door during these hours, and employees at any time.</Text>
         <RowList>
           {DAYS.map(({ dayName, weekday }) => (
             <OpeningDayRow

@@ -70,7 +70,7 @@ export function RoleRow({ person }: { person: Employee }): ReactNode {
 
   return (
     <Row
-      leading={<Avatar person={person} />}
+      leading={<Avatar person={{ ...person, firstName: person.firstName || '?' }} />}
       title={isSelf ? `${name} (you)` : name}
       subtitle={`No. ${person.memberNumber}`}
       value={isLoading ? 'Saving…' : ROLES[person.role].title}

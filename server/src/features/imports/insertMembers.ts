@@ -76,7 +76,7 @@ export async function insertMembers(
   await transaction
     .insertInto('importedMemberKeys')
     .values(members.flatMap(({ userId, keyHashes }) => keyHashes.map((keyHash) => ({ keyHash, userId }))))
-    // A parent and a child with different numbers can share a name and a phone.
+    // Members with different numbers can share a key.
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await insertMemberships(transaction, members, today);

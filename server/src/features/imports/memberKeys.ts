@@ -16,7 +16,8 @@ export function getNameKey({ firstName, lastName }: Name): string {
  */
 export function getMemberKeys(member: ImportedMember): string[] {
   const details = Object.entries({
-    memberNumber: member.memberNumber?.toLowerCase(),
+    // A spreadsheet may have dropped the leading zeros since the last import.
+    memberNumber: member.memberNumber?.toLowerCase().replace(/^0+(?=.)/, ''),
     email: member.email,
     phone: member.phone?.replace(/\D/g, '').slice(-NATIONAL_PHONE_DIGIT_COUNT),
     birthDate: member.birthDate,

@@ -45,11 +45,14 @@ function findPlanProblem({ planName, plan, endsOn }: NewMember, today: string): 
   return null;
 }
 
-/** Finds the rows that repeat an earlier member number or, having no number, an earlier person. */
+/** Finds the rows that repeat a member number or, having no number, a person. */
 function findDuplicateRows(rows: (MemberRow & { keyHashes: string[] })[]): Map<number, RowProblem> {
   const problemsByRowNumber = new Map<number, RowProblem>();
   const rowNumbersByKey = new Map<string, number>();
-  for (const { rowNumber, member, keyHashes } of rows) {
+  const numberedRowsFirst = rows.toSorted(
+    (first, second) => Number(!first.member.memberNumber) - Number(!second.member.memberNumber),
+  );
+  for (const { rowNumber, member, keyHashes } of numberedRowsFirst) {
     const numberKeys = member.memberNumber ? [member.memberNumber.toLowerCase()] : [];
     const earlierRowNumber = (member.memberNumber ? numberKeys : keyHashes)
       .map((key) => rowNumbersByKey.get(key))
@@ -71,6 +74,16 @@ function findDuplicateRows(rows: (MemberRow & { keyHashes: string[] })[]): Map<n
   return problemsByRowNumber;
 }
 
+/** A parent and a child with different numbers can share a name and a phone. Such a key identifies neither. */
+function findSharedKeys(rows: { keyHashes: string[] }[]): Set<string> {
+  const seenKeys = new Set<string>();
+  const sharedKeys = new Set<string>();
+  for (const keyHash of rows.flatMap((row) => row.keyHashes)) {
+    (seenKeys.has(keyHash) ? sharedKeys : seenKeys).add(keyHash);
+  }
+  return sharedKeys;
+}
+
 /** Reads only. The preview, the dry run and the import itself all start here. */
 export async function prepareImport(
   database: Database,
@@ -82,6 +95,7 @@ export async function prepareImport(
   const { memberRows, errors, dateQuestions } = parseMembers(table, mapping, options.dateOrders, today);
   const rows = memberRows.map((row) => ({ ...row, keyHashes: getMemberKeys(row.member) }));
   const duplicateRows = findDuplicateRows(rows);
+  const sharedKeys = findSharedKeys(rows.filter((row) => !duplicateRows.has(row.rowNumber)));
 
   const plans = await getImportablePlans(database);
   const importedKeys = await getImportedKeys(
@@ -110,7 +124,7 @@ export async function prepareImport(
 
     if (duplicateProblem) {
       errors.push({ row: rowNumber, ...duplicateProblem });
-    } else if (keyHashes.some((keyHash) => importedKeys.has(keyHash))) {
+    } else if (keyHashes.some((keyHash) => importedKeys.has(keyHash) && !sharedKeys.has(keyHash))) {
       existingCount += 1;
     } else if (holder?.isImported && getNameKey(holder) === getNameKey(member)) {
       existingCount += 1;
