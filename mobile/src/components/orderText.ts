@@ -60,10 +60,12 @@ function describeGrant({ kind, quantity, creditCount, remainingCreditCount, vali
     const balance = `${remainingCreditCount} of ${formatCount(quantity * (creditCount ?? 0), 'credit')} left`;
     return validUntil && remainingCreditCount > 0 ? `${balance}\nUntil ${formatDate(validUntil)}` : balance;
   }
-  return validUntil ? `Until ${formatDate(validUntil)}` : formatCount(quantity, 'appointment');
+  if (kind === 'membership') {
+    return validUntil ? `Until ${formatDate(validUntil)}` : 'Added to the membership';
+  }
+  return formatCount(quantity, 'appointment');
 }
 
-/** One line on the item's fulfilment. */
 export function describeOrderItem(item: OrderItem): string {
   const descriptions = {
     pending: 'Payment not confirmed',

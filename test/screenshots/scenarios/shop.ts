@@ -106,7 +106,7 @@ const shop = [
     expectedText: 'No memberships yet',
   },
   showProduct('membership', 'Unlimited', 'Your new end date'),
-  showProduct('service', 'Sports massage', 'Next free times'),
+  showProduct('service', 'Sports massage', 'Choose after paying'),
   showProduct('sold-out', 'Boxing gloves', 'Sold out'),
 ];
 

@@ -1,5 +1,9 @@
 import type { Appointment, Slot } from '@gym/contract/appointments';
-import { eachDayOfInterval, addDays, format, max, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -37,7 +37,7 @@ function FreeTimes({ kind }: { kind: ServiceKind }): ReactNode {
     );
   }
   return (
-    <Section title="Next free times" detail="Choose after paying">
+    <Section title="Free times" detail="Choose after paying">
       <RowGroup>
         {dates.map((date) => (
           <Row

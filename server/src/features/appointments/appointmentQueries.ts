@@ -1,14 +1,21 @@
 import type { Appointment } from '@gym/contract/appointments';
+import type { Person } from '@gym/contract/common';
 import { subHours } from 'date-fns';
-import type { InferResult } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../database/database.ts';
+import type { DB } from '../../database/schema.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent, publishUserDataChange } from '../live/publishLiveEvent.ts';
 
-export function selectAppointments(database: Database) {
+type AppointmentRow = Selectable<DB['appointments']> &
+  Pick<Appointment, 'orderId' | 'name' | 'artworkName' | 'imageId'> & { provider: Person | null };
+
+export function selectAppointments(
+  database: Database,
+): SelectQueryBuilder<DB, 'appointments' | 'orderItems' | 'plans', AppointmentRow> {
   return database
     .selectFrom('appointments')
     .innerJoin('orderItems', 'orderItems.id', 'appointments.orderItemId')
@@ -24,8 +31,6 @@ export function selectAppointments(database: Database) {
       ).as('provider'),
     );
 }
-
-export type AppointmentRow = InferResult<ReturnType<typeof selectAppointments>>[number];
 
 /** Changes to an appointment are serialized by its member's lock. With `userId`, another member's is not found. */
 export async function getAppointmentRow(

@@ -1,11 +1,17 @@
 import type { ServiceKind, Slot } from '@gym/contract/appointments';
-import { sql, type InferResult, type RawBuilder } from 'kysely';
+import type { Person } from '@gym/contract/common';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import type { DB } from '../../database/schema.ts';
 import { toGymTime } from '../../gymTime.ts';
 
 const MAX_OFFERED_SLOT_COUNT = 400;
 
-export function selectSlots(database: Database) {
+type SlotRow = Selectable<DB['appointmentSlots']> & Omit<Person, 'id'>;
+
+export function selectSlots(
+  database: Database,
+): SelectQueryBuilder<DB & { slots: DB['appointmentSlots'] }, 'slots' | 'users', SlotRow> {
   return database
     .selectFrom('appointmentSlots as slots')
     .innerJoin('users', 'users.id', 'slots.providerId')
@@ -14,8 +20,6 @@ export function selectSlots(database: Database) {
     .orderBy('slots.startsAt')
     .orderBy('firstName');
 }
-
-type SlotRow = InferResult<ReturnType<typeof selectSlots>>[number];
 
 export function toSlot(
   { id, startsAt, endsAt, providerId, firstName, lastName, avatarImageId }: SlotRow,

@@ -1,15 +1,17 @@
 import type { Page } from '@gym/contract/common';
-import type { DeskOrdersQuery, Order } from '@gym/contract/orders';
+import type { DeskOrdersQuery, Order, OrderItem } from '@gym/contract/orders';
 import { calculateTotals } from '@gym/contract/shop';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import { createPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import type { DB } from '../../database/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { selectAppointments, toAppointment } from '../appointments/appointmentQueries.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
+import type { OrderRow } from './orderQueries.ts';
 import { getWithdrawalDeadline } from './withdrawals.ts';
 
 interface OrderSelection extends Partial<DeskOrdersQuery> {
@@ -17,7 +19,9 @@ interface OrderSelection extends Partial<DeskOrdersQuery> {
   userId?: string;
 }
 
-function selectOrders(database: Database) {
+type DetailedOrderRow = OrderRow & Omit<Order['member'], 'id'> & { items: (OrderItem & { vatBasisPoints: number })[] };
+
+function selectOrders(database: Database): SelectQueryBuilder<DB, 'orders' | 'users', DetailedOrderRow> {
   return database
     .selectFrom('orders')
     .innerJoin('users', 'users.id', 'orders.userId')
@@ -48,7 +52,10 @@ function selectOrders(database: Database) {
     .limit(PAGE_QUERY_LIMIT);
 }
 
-function filterOrders(database: Database, { orderId, userId, filter, orderNumber, cursor }: OrderSelection) {
+function getOrderRows(
+  database: Database,
+  { orderId, userId, filter, orderNumber, cursor }: OrderSelection,
+): Promise<DetailedOrderRow[]> {
   let query = selectOrders(database);
   if (orderId) {
     query = query.where('orders.id', '=', orderId);
@@ -76,7 +83,7 @@ function filterOrders(database: Database, { orderId, userId, filter, orderNumber
       database.selectFrom('orders').select('orderNumber').where('id', '=', cursor),
     );
   }
-  return query;
+  return query.execute();
 }
 
 /** Latest order first. */
@@ -86,7 +93,7 @@ export async function getOrdersPage(
 ): Promise<Page<Order>> {
   const gym = await getGymContext(database, clock);
   const { timeZone } = gym.settings;
-  const rows = await filterOrders(database, selection).execute();
+  const rows = await getOrderRows(database, selection);
   const orderIds = rows.map((row) => row.id);
   const appointments = await selectAppointments(database)
     .where((eb) => eb('orderId', '=', eb.fn.any(eb.val(orderIds))))
