@@ -1,9 +1,12 @@
-import { expect, test } from '@jest/globals';
+import { beforeAll, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { measureListRowsAsSingleLines } from '../mobile/support/messageList';
 import { fillField, press, renderApp } from '../mobile/support/renderApp';
 import { server } from '../mobile/support/serverProcess';
 
 const DELIVERY_TIMEOUT_MS = 2000;
+
+beforeAll(measureListRowsAsSingleLines);
 
 test('a message sent in a thread arrives on the other device within 2 seconds, and is unread there', async () => {
   const [marta, dani] = await server.createChatMembers();

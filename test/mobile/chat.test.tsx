@@ -1,7 +1,10 @@
-import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { beforeAll, expect, test } from '@jest/globals';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { measureListRowsAsSingleLines, waitUntilTouchable } from './support/messageList';
 import { fillField, press, renderApp } from './support/renderApp';
 import { server } from './support/serverProcess';
+
+beforeAll(measureListRowsAsSingleLines);
 
 async function sendText(text) {
   await fillField('Message', text);
@@ -28,7 +31,7 @@ test('a photo whose upload failed can be sent again', async () => {
   const app = await renderApp(member, { path: '/chats/reception', controlValues: { Uploads: 'Fail' } });
   await press('Attach a photo');
   await press('Send');
-  await screen.findByText(/^Not sent/);
+  await waitUntilTouchable(await screen.findByText(/^Not sent/));
   await app.setControl('Uploads', 'Succeed');
 
   await press('Send again');
@@ -47,6 +50,19 @@ test('a message sent while the socket is down appears after it reconnects', asyn
   await server.sendChatMessage(dani, marta, 'During');
 
   expect(await screen.findByText('During')).toBeOnTheScreen();
+});
+
+test('the socket reconnects with a refreshed token after the access token has expired', async () => {
+  const [marta, dani] = await server.createChatMembers();
+  await server.sendChatMessage(dani, marta, 'Before');
+  await renderApp(marta, { path: `/chats/${dani.id}` });
+  await screen.findByText('Before');
+  await server.setTime('2027-01-11T13:00:00+01:00');
+
+  await server.terminateSockets();
+  await server.sendChatMessage(dani, marta, 'Hours later');
+
+  expect(await screen.findByText('Hours later')).toBeOnTheScreen();
 });
 
 test('a new message does not re-render the rows of earlier messages', async () => {
@@ -77,8 +93,10 @@ test('a member deletes their own message', async () => {
   const member = await server.createMember();
   await server.sendChatMessage(member, 'reception', 'Oops');
   await renderApp(member, { path: '/chats/reception' });
+  const row = await screen.findByLabelText('Sent: Oops');
+  await waitUntilTouchable(row);
 
-  await fireEvent(await screen.findByLabelText('Sent: Oops'), 'longPress');
+  await userEvent.longPress(row, { duration: 700 });
   await press('Delete for everyone');
 
   expect(await screen.findByText('No messages')).toBeOnTheScreen();

@@ -6,21 +6,20 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../api/uploadFile';
+import { CharacterCounter } from '../../components/CharacterCounter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePickPhotos } from '../../hooks/usePickPhotos';
 import { useAppDispatch } from '../../store/hooks';
 import { messageQueued } from '../../store/outboxSlice';
+import { MessageInput } from '../../ui/form/MessageInput';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { fonts, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 200;
-const LINE_HEIGHT = 20;
-const MAX_FONT_SCALE = 2;
 
 export function MessageComposer({ address, bottomInset }: { address: ChatAddress; bottomInset: number }): ReactNode {
   const { colors } = useTheme();
@@ -29,8 +28,6 @@ export function MessageComposer({ address, bottomInset }: { address: ChatAddress
   const [text, setText] = useState('');
   const [photo, setPhoto] = useState<Photo | null>(null);
 
-  // An empty input gets this height, because a multiline input can keep its grown height after it is cleared.
-  const singleLineHeight = 2 * spacing.md + LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const characterCount = countCharacters(text.trim());
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
   const hasContent = characterCount > 0 || photo !== null;
@@ -56,27 +53,10 @@ export function MessageComposer({ address, bottomInset }: { address: ChatAddress
           <IconButton icon={X} label="Remove photo" onPress={() => setPhoto(null)} />
         </View>
       )}
-      {characterCount > COUNTER_THRESHOLD && (
-        <Text variant="detail" color={isTooLong ? 'danger' : 'textSecondary'} align="right" aria-live="polite">
-          {`${isTooLong ? 'Too long to send: ' : ''}${characterCount}/${MAX_MESSAGE_LENGTH}`}
-        </Text>
-      )}
+      {characterCount > COUNTER_THRESHOLD && <CharacterCounter text={text} maxLength={MAX_MESSAGE_LENGTH} />}
       <View style={styles.controls}>
         <IconButton icon={ImageIcon} label="Attach a photo" onPress={attachPhoto} />
-        <TextInput
-          aria-label="Message"
-          placeholder="Message"
-          placeholderTextColor={colors.textSecondary}
-          multiline
-          value={text}
-          onChangeText={setText}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[
-            styles.input,
-            text === '' && { height: singleLineHeight },
-            { color: colors.text, backgroundColor: colors.surface },
-          ]}
-        />
+        <MessageInput label="Message" value={text} onChange={setText} />
         <IconButton
           icon={ArrowUp}
           label="Send"
@@ -94,15 +74,4 @@ const styles = StyleSheet.create({
   attachment: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   attachedPhoto: { width: 72, height: 72, borderRadius: radii.field },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-  },
 });
