@@ -28,7 +28,7 @@ test('iOS has the Sign in with Apple and push entitlements', () => {
   ]);
 });
 
-test("Android's app manifest has exactly these permissions, none capped at an API level", () => {
+test("Android's app manifest has exactly these permissions, each with its highest API level if it has one", () => {
   const { manifest } = nativeProject.android.manifest;
   const permissions = [...manifest['uses-permission'], ...(manifest['uses-permission-sdk-23'] ?? [])]
     .map((element) => element.$)
@@ -47,5 +47,7 @@ test("Android's app manifest has exactly these permissions, none capped at an AP
     'BLUETOOTH_SCAN',
     'INTERNET',
     'VIBRATE',
+    // The photo cropper requests it on Android 10 and older.
+    'WRITE_EXTERNAL_STORAGE32',
   ]);
 });
