@@ -77,7 +77,6 @@ const shiftCorrectionSchema = z.object({
   previousClockedOutAt: gymTimeSchema.nullable(),
   createdAt: gymTimeSchema,
 });
-export type ShiftCorrection = z.infer<typeof shiftCorrectionSchema>;
 
 export const shiftRecordSchema = z.object({ shift: shiftSchema, corrections: z.array(shiftCorrectionSchema) });
 export type ShiftRecord = z.infer<typeof shiftRecordSchema>;

@@ -89,3 +89,16 @@ test('a new class type appears in the list', async () => {
 
   expect(await screen.findByRole('button', { name: 'Barre' })).toBeOnTheScreen();
 });
+
+test('a substitute takes over one week of a series', async () => {
+  const staff = await server.createStaff();
+  const session = await server.planSession(staff, { isWeekly: true });
+  await renderApp(staff, { path: `/desk/timetable/${session.id}` });
+
+  await press('Substitute trainer');
+  await press('Carla Mendes');
+  await press('Only this class');
+  await press('Confirm change');
+
+  expect(await screen.findByText('Mon 18 Jan 19:00 · Studio 1 · Carla')).toBeOnTheScreen();
+});

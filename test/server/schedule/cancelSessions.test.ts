@@ -129,3 +129,27 @@ describe('a closure', () => {
     });
   });
 });
+
+test('a closure that races with bookings on 20 sessions returns every credit without a server error', async () => {
+  const staff = await createStaff();
+  const members = await Promise.all(Array.from({ length: 6 }, () => createMember({ creditCount: 20 })));
+  const sessions = [];
+  for (let hour = 0; hour < 20; hour += 1) {
+    sessions.push(
+      await createSession({ startsAt: `2027-01-12T${String(hour).padStart(2, '0')}:00:00+01:00`, capacity: 2 }),
+    );
+  }
+
+  const sendBookings = (selection) =>
+    selection.flatMap((session) => members.map((member) => joinWaitlist(member, session)));
+  const results = await Promise.allSettled([
+    ...sendBookings(sessions.slice(0, 10)),
+    addClosure(staff, '2027-01-12'),
+    ...sendBookings(sessions.slice(10)),
+  ]);
+
+  expect(
+    results.filter((result) => result.status === 'rejected' && result.reason.code !== 'session_cancelled'),
+  ).toEqual([]);
+  expect(await Promise.all(members.map(getCreditBalance))).toEqual(Array(6).fill(20));
+});

@@ -1,10 +1,11 @@
-import { computeDestinationPoint } from 'geolib';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../factories/api.ts';
 import { createSession } from '../../factories/bookings.ts';
 import { runPeriodicJob, setTime, updateSettings } from '../../factories/gym.ts';
 import { clockIn, clockOut, createShift, getShiftRows } from '../../factories/shifts.ts';
 import { createTrainer } from '../../factories/users.ts';
+
+const METERS_PER_LATITUDE_DEGREE = 111_250;
 
 /** A trainer with a shift from 12:00 to 16:00, and the clock at `clockTime` that day. */
 async function arrangeShift(clockTime) {
@@ -15,7 +16,7 @@ async function arrangeShift(clockTime) {
 }
 
 function getPositionAt(distanceMeters) {
-  return computeDestinationPoint({ latitude: 40.4168, longitude: -3.7038 }, distanceMeters, 0);
+  return { latitude: 40.4168 + distanceMeters / METERS_PER_LATITUDE_DEGREE };
 }
 
 describe('clock-in', () => {

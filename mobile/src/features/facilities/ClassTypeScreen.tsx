@@ -7,10 +7,9 @@ import { ArtworkField } from '../../components/ArtworkField';
 import { FormFooter } from '../../components/FormFooter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
-import { RowGroup } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
+import { ArchiveSwitch } from './ArchiveSwitch';
 import { FacilityEditor } from './FacilityEditor';
 
 const NEW_CLASS_TYPE: SaveClassTypeRequest = {
@@ -53,15 +52,7 @@ function ClassTypeForm({ classType }: { classType: Facilities['classTypes'][numb
           hint="Members read this before they book."
           {...form.bindField('description')}
         />
-        {classType && (
-          <RowGroup>
-            <SwitchField
-              label="Archived"
-              hint="Not offered for new classes. Past classes keep it."
-              {...form.bindField('isArchived')}
-            />
-          </RowGroup>
-        )}
+        {classType && <ArchiveSwitch {...form.bindField('isArchived')} />}
       </ScrollBody>
       <FormFooter form={form} title="Save" />
     </>

@@ -7,11 +7,10 @@ import { FormFooter } from '../../components/FormFooter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { wholeNumberTextSchema } from '../../ui/form/wholeNumberTextSchema';
-import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
-import { RowGroup } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
+import { ArchiveSwitch } from './ArchiveSwitch';
 import { FacilityEditor } from './FacilityEditor';
 
 const formSchema = saveRoomRequestSchema.extend({ defaultCapacity: wholeNumberTextSchema.pipe(capacitySchema) });
@@ -47,15 +46,7 @@ function RoomForm({ room }: { room: Facilities['rooms'][number] | undefined }): 
           hint="Suggested for each new class in this room."
           {...form.bindField('defaultCapacity')}
         />
-        {room && (
-          <RowGroup>
-            <SwitchField
-              label="Archived"
-              hint="Not offered for new classes. Past classes keep it."
-              {...form.bindField('isArchived')}
-            />
-          </RowGroup>
-        )}
+        {room && <ArchiveSwitch {...form.bindField('isArchived')} />}
       </ScrollBody>
       <FormFooter form={form} title="Save" />
     </>
