@@ -3,6 +3,7 @@ import { pastBookingsPageSchema } from './bookings.ts';
 import { createTextSchema, gymDateSchema, gymTimeSchema, idParamsSchema, idSchema, personSchema } from './common.ts';
 import { creditLedgerPageSchema, membershipSummarySchema } from './memberships.ts';
 import { orderSchema } from './orders.ts';
+import { planningDateSchema } from './planning.ts';
 import { roleSchema } from './roles.ts';
 import { sessionSchema } from './sessions.ts';
 import { personalDataSchema } from './users.ts';
@@ -37,10 +38,6 @@ export const suspensionRequestSchema = z.object({ isSuspended: z.boolean() });
 
 export const checkInRequestSchema = z.object({ id: idSchema });
 
-const chosenDateSchema = z.iso
-  .date('Choose a date')
-  .refine((date) => date >= '2000-01-01' && date < '2100-01-01', 'Choose a date');
-
 export const creditAdjustmentSchema = z.object({
   id: idSchema,
   creditChange: z
@@ -50,7 +47,7 @@ export const creditAdjustmentSchema = z.object({
       `Enter between 1 and ${MAX_CREDIT_CHANGE} credits`,
     ),
   /** Last day of added credits; null for no expiry. */
-  expiresOn: chosenDateSchema.nullable(),
+  expiresOn: planningDateSchema.nullable(),
   /** Shown in the member's credit history. */
   description: createTextSchema(120).min(1, 'Say why'),
 });
@@ -58,7 +55,7 @@ export type CreditAdjustment = z.infer<typeof creditAdjustmentSchema>;
 
 /** Both dates are inclusive. */
 export const freezeRequestSchema = z
-  .object({ id: idSchema, startsOn: chosenDateSchema, endsOn: chosenDateSchema })
+  .object({ id: idSchema, startsOn: planningDateSchema, endsOn: planningDateSchema })
   .refine(({ startsOn, endsOn }) => endsOn >= startsOn, {
     path: ['endsOn'],
     message: 'Choose the first day or a later one',

@@ -2,11 +2,14 @@ import { expect, test } from 'vitest';
 import { callApi, sendRequest } from '../../factories/api.ts';
 import { createMember } from '../../factories/users.ts';
 
+/** The routes behind the screens that Front desk leads to. */
+const DESK_PATH_PATTERN = /^\/(desk|catalogue|inbox|members|moderation|reports|schedule|shifts)(\/|$)/;
+
 /** Read from the OpenAPI document, so that a new desk route is covered without an entry here. */
 async function getDeskRoutes() {
   const { paths } = await callApi(null, 'GET', '/openapi.json');
   return Object.entries(paths)
-    .filter(([path]) => path.startsWith('/desk/'))
+    .filter(([path]) => DESK_PATH_PATTERN.test(path))
     .flatMap(([path, operations]) => Object.keys(operations).map((method) => ({ method: method.toUpperCase(), path })));
 }
 

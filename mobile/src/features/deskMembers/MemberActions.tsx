@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
 export function MemberActions({ member }: { member: MemberDetail }): ReactNode {
@@ -56,14 +56,14 @@ export function MemberActions({ member }: { member: MemberDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   action: {
     flexGrow: 1,
-    minWidth: 60,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderRadius: radii.field,
   },
 });
