@@ -35,7 +35,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-export const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
+const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 
 export const sendMessageRequestSchema = z
   .object({ id: idSchema, text: messageTextSchema, imageId: idSchema.nullable() })

@@ -69,7 +69,7 @@ export function ThreadHeader({ address, thread }: { address: ChatAddress; thread
       options={{
         title: getPeerName(peer),
         headerTitle: () => (
-          <PeerTitle peer={peer} subtitle={address.mailbox === 'inbox' ? 'You write as reception' : undefined} />
+          <PeerTitle peer={peer} subtitle={address.mailbox === 'inbox' ? 'Reception chat' : undefined} />
         ),
         headerRight: () => !isFormerMember && <ThreadMenuButton mailbox={address.mailbox} peer={peer} />,
       }}
