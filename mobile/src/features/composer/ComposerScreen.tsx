@@ -33,7 +33,7 @@ export function ComposerScreen(): ReactNode {
   const user = useCurrentUser();
   const showToast = useShowToast();
   const drafts = usePhotoDrafts();
-  const [createPost] = useCreatePostMutation();
+  const [createPost, { isSuccess: isPosted }] = useCreatePostMutation();
   const [postId] = useState(randomUUID);
   const isStaff = hasRole(user.role, 'staff');
   const imageIds = drafts.photos.map((photo) => photo.id);
@@ -64,7 +64,7 @@ export function ComposerScreen(): ReactNode {
       router.back();
     },
   });
-  useDiscardGuard({ isDirty: form.isDirty || imageIds.length > 0, isSubmitting: form.isSubmitting });
+  useDiscardGuard({ isDirty: !isPosted && (form.isDirty || imageIds.length > 0), isSubmitting: form.isSubmitting });
 
   const { isNews } = form.values;
   const text = form.bindField('text');

@@ -8,7 +8,7 @@ import { toGymTime } from '../../gymTime.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { Actor } from '../../http/server.ts';
 import { buildMemberJson } from '../profiles/memberQueries.ts';
-import { isCommentVisibleTo, isPostVisibleTo } from '../profiles/visibility.ts';
+import { hasNoBlockBetween, isCommentVisibleTo, isPostVisibleTo, USER_ID } from '../profiles/visibility.ts';
 
 const LATEST_POST_COUNT = 3;
 const MAX_PINNED_POST_COUNT = 50;
@@ -108,7 +108,14 @@ export function getPinnedPosts(database: Database, viewer: Actor): Promise<Post[
 }
 
 export async function getDiscoverPage(database: Database, viewer: Actor, cursor?: string): Promise<Page<Post>> {
-  const condition = sql<boolean>`not is_news and users.is_profile_public and users.id <> ${viewer.id} and ${isBeforeCursor(cursor)}`;
+  // Given the general visibility condition alone, the planner sorts every public post instead of reading the index.
+  const condition = sql<boolean>`posts.id = any (array(
+    select posts.id from posts join users on users.id = posts.author_id
+    where not is_news and is_profile_public and users.id <> ${viewer.id}
+      and posts.deleted_at is null and hidden_at is null and ${hasNoBlockBetween(viewer.id, USER_ID)}
+      and ${isBeforeCursor(cursor)}
+    order by sequence_number desc limit ${PAGE_QUERY_LIMIT}
+  ))`;
   return createPage(await getPosts(database, viewer, condition, PAGE_QUERY_LIMIT));
 }
 
