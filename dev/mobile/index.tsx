@@ -11,7 +11,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { createFakes } from './createFakes';
 import { createDevControls, type DevControls } from './devControl';
 import { DevPanel } from './DevPanel';
@@ -20,7 +20,7 @@ import { previewChrome } from './previewChrome';
 
 declare global {
   /** Set by the screenshot and preview tests before the page loads. */
-  var previewOptions: { apiUrl: string; controlValues: Record<string, string> } | undefined;
+  var previewOptions: { apiUrl: string; controlValues: Record<string, string>; fontScale: number } | undefined;
   var devControls: DevControls;
 }
 
@@ -49,6 +49,11 @@ const dependencies: AppDependencies = isBrowser
 if (isBrowser) {
   // A phone draws no focus ring around a text input.
   document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+}
+
+if (globalThis.previewOptions) {
+  // react-native-web always reports 1, and rejects `Dimensions.set` in a browser.
+  Dimensions.get('window').fontScale = globalThis.previewOptions.fontScale;
 }
 
 function DemoApp(): ReactNode {

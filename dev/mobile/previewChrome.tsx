@@ -29,6 +29,7 @@ function Tabs({ tabs }: TabsProps): ReactNode {
       )}
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 10 },
@@ -67,7 +68,7 @@ function Header({ options, back }: NativeStackHeaderProps): ReactNode {
       {typeof headerTitle === 'function' ? (
         headerTitle({ children: title })
       ) : (
-        <Text variant="name" role="heading" numberOfLines={1} style={styles.headerTitle}>
+        <Text variant="name" role="heading" numberOfLines={1} allowFontScaling={false} style={styles.headerTitle}>
           {title}
         </Text>
       )}

@@ -11,6 +11,7 @@ import { chromium } from 'playwright-core';
 import { getSignedInEntries } from '../../signedInStorage.ts';
 import { createTestDatabase } from '../../testDatabases.ts';
 import { findChromium } from './findChromium.ts';
+import { scaleText } from './scaleText.ts';
 import { servePreview } from './servePreview.ts';
 
 const DEMO_TIME = '2027-01-11T09:41:00+01:00';
@@ -106,7 +107,7 @@ export async function startPreview() {
       /** A blank phone-sized page on which `persona` is signed in. Its `goto` takes app paths. */
       async createPage(
         persona,
-        { controlValues = {}, viewport = { width: 390, height: 844 }, deviceScaleFactor = 1 } = {},
+        { controlValues = {}, viewport = { width: 390, height: 844 }, deviceScaleFactor = 1, fontScale = 1 } = {},
       ) {
         const authSession = persona && (await signInPersona(dependencies, persona));
         const entries = authSession ? getSignedInEntries(authSession.tokens, authSession.user) : {};
@@ -120,7 +121,14 @@ export async function startPreview() {
         });
         contexts.push(context);
         context.setDefaultTimeout(30_000);
-        await context.addInitScript((options) => (globalThis.previewOptions = options), { apiUrl, controlValues });
+        await context.addInitScript((options) => (globalThis.previewOptions = options), {
+          apiUrl,
+          controlValues,
+          fontScale,
+        });
+        if (fontScale !== 1) {
+          await context.addInitScript(scaleText, fontScale);
+        }
         const page = await context.newPage();
         const devTools = await context.newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
