@@ -6,9 +6,10 @@ import { clock, dependencies, mediaDirectory } from './testServer.ts';
 /**
  * Runs a further server process on the test database and media directory. It accepts the factories' access tokens, runs
  * no jobs, and its clock stands at the test clock's current time. `port` restarts a killed process at its address.
+ * With the `paymentGatewayUrl` of `servePaymentGateway` it uses the test's gateway instead of its own.
  */
-export async function spawnServerProcess({ port = 0 } = {}) {
-  const options = { databaseUrl: dependencies.databaseUrl, mediaDirectory, time: clock.now(), port };
+export async function spawnServerProcess({ port = 0, paymentGatewayUrl = undefined } = {}) {
+  const options = { databaseUrl: dependencies.databaseUrl, mediaDirectory, time: clock.now(), port, paymentGatewayUrl };
   const childProcess = fork(path.join(import.meta.dirname, 'spawnedServerMain.ts'), [JSON.stringify(options)], {
     execArgv: [],
   });
