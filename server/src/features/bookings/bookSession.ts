@@ -5,7 +5,8 @@ import { ConflictError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { getUnsuspendedMember } from '../members/memberQueries.ts';
+import { lockActor, lockUsers } from '../users/lockUsers.ts';
 import { countTakenSpots, getBooker, lockSession } from './bookingQueries.ts';
 import { findBookingObstacle, type BookingObstacle } from './bookingRules.ts';
 import { chargeBooking, describeSession, getBookingPrice } from './chargeBooking.ts';
@@ -22,16 +23,23 @@ export const OBSTACLE_ERROR_CODES: Record<BookingObstacle, ErrorCode> = {
 };
 
 /** Books a spot, or joins the waitlist of a full session. Repeating the request changes nothing. */
-export function bookSession(
+export async function bookSession(
   { database, clock }: Dependencies,
   userId: string,
   request: BookSessionRequest & { staffId?: string },
 ): Promise<void> {
   const { id, sessionId } = request;
+  // Read before the session is locked, since every statement after the lock delays the next member.
+  const gym = await getGymContext(database, clock);
 
   return database.transaction().execute(async (transaction) => {
     const session = await lockSession(transaction, sessionId);
-    await lockUsers(transaction, [userId]);
+    if (request.staffId) {
+      await lockUsers(transaction, [userId]);
+      await getUnsuspendedMember(transaction, userId);
+    } else {
+      await lockActor(transaction, userId);
+    }
     const existingBooking = await transaction
       .selectFrom('bookings')
       .select('id')
@@ -43,7 +51,6 @@ export function bookSession(
       return;
     }
 
-    const gym = await getGymContext(transaction, clock);
     const booker = await getBooker(transaction, userId);
     const obstacle = findBookingObstacle(session, booker, gym);
     if (obstacle) {

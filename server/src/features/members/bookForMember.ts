@@ -1,7 +1,7 @@
 import type { BookSessionRequest } from '@gym/contract/bookings';
 import type { Dependencies } from '../../dependencies.ts';
 import { bookSession } from '../bookings/bookSession.ts';
-import { getUnsuspendedMember, publishMemberChange } from './memberQueries.ts';
+import { publishMemberChange } from './memberQueries.ts';
 
 /** Books under the rules that apply to the member's own booking. */
 export async function bookForMember(
@@ -10,7 +10,6 @@ export async function bookForMember(
   userId: string,
   request: BookSessionRequest,
 ): Promise<void> {
-  await getUnsuspendedMember(dependencies.database, userId);
   await bookSession(dependencies, userId, { ...request, staffId });
   await publishMemberChange(dependencies.database, userId);
 }
