@@ -18,7 +18,7 @@ export const reportRequestSchema = z.object({ reason: reportReasonSchema });
 const moderationStatusSchema = z.enum(['open', 'hidden', 'closed']);
 export type ModerationStatus = z.infer<typeof moderationStatusSchema>;
 
-export const moderationCaseSchema = z.object({
+const moderationCaseSchema = z.object({
   id: idSchema,
   targetKind: reportTargetKindSchema,
   status: moderationStatusSchema,

@@ -31,12 +31,10 @@ export const postsPageSchema = createPageSchema(postSchema);
 export const postsSchema = z.object({ posts: z.array(postSchema) });
 export type Posts = z.infer<typeof postsSchema>;
 
-export const postTextSchema = createTextSchema(MAX_POST_LENGTH);
-
 export const createPostRequestSchema = z
   .object({
     id: idSchema,
-    text: postTextSchema,
+    text: createTextSchema(MAX_POST_LENGTH),
     imageIds: z
       .array(idSchema)
       .max(MAX_POST_IMAGE_COUNT)
@@ -50,7 +48,7 @@ export const createPostRequestSchema = z
   });
 export type CreatePostRequest = z.infer<typeof createPostRequestSchema>;
 
-export const commentSchema = z.object({
+const commentSchema = z.object({
   id: idSchema,
   author: personSchema,
   text: z.string(),

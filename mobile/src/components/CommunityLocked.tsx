@@ -11,7 +11,7 @@ export function CommunityLocked(): ReactNode {
         artworkName="shop-membership"
         title="For members"
         message="Get a membership or a class pack to find other members and see what they share."
-        action={{ title: 'Get a plan', onPress: () => router.navigate('/shop?tab=memberships') }}
+        action={{ title: 'Get a plan', onPress: () => router.dismissTo('/shop?tab=memberships') }}
       />
     </ScrollBody>
   );

@@ -1,6 +1,5 @@
 import { idSchema } from '@gym/contract/common';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -24,7 +23,6 @@ export function ImageViewerScreen(): ReactNode {
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
       <FlatList
         horizontal
         pagingEnabled
