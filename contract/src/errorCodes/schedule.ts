@@ -1,6 +1,7 @@
 export const scheduleErrorCodes = [
   'room_conflict',
   'trainer_conflict',
+  'trainer_appointment_conflict',
   'closure_conflict',
   'time_in_past',
   'time_in_future',

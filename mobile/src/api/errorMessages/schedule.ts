@@ -9,6 +9,8 @@ function formatStart(startsAt: string | number | undefined): string {
 export const scheduleErrorMessages: ErrorMessages<(typeof scheduleErrorCodes)[number]> = {
   room_conflict: ({ className, startsAt }) => `This room is taken by ${className} on ${formatStart(startsAt)}`,
   trainer_conflict: ({ className, startsAt }) => `This trainer teaches ${className} on ${formatStart(startsAt)}`,
+  trainer_appointment_conflict: ({ kind, startsAt }) =>
+    `This trainer has a ${kind} appointment on ${formatStart(startsAt)}`,
   closure_conflict: ({ date }) => `The gym is closed on ${formatDate(String(date), 'EEE d MMM')}`,
   time_in_past: 'That is in the past',
   time_in_future: 'That time has not come yet',

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
+import { lockSchedule } from '../schedule/scheduleLocks.ts';
 import { lockUsers } from '../users/lockUsers.ts';
 import { getAppointmentRow, publishAppointmentChange, toAppointment } from './appointmentQueries.ts';
 import { isMemberFree, isProviderFree, selectSlots } from './slotQueries.ts';
@@ -13,6 +14,7 @@ export function scheduleAppointment(
   slotId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    await lockSchedule(transaction);
     // The share lock keeps staff from deleting the slot meanwhile; the provider's lock serializes overlapping slots.
     const slot = await transaction
       .selectFrom('appointmentSlots')

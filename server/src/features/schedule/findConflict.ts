@@ -13,15 +13,11 @@ export async function isClosedOn(database: Database, date: string): Promise<bool
   return closure !== undefined;
 }
 
-/**
- * The refusal for a session that overlaps another in its room or with its trainer, or null. A session may start at the
- * instant at which another ends. `ignoredIds` names the sessions that the same edit rewrites.
- */
-export async function findConflict(
+async function findSessionConflict(
   database: Database,
   { roomId, trainerId, startsAt, endsAt }: SessionColumns,
   timeZone: string,
-  ignoredIds: string[] = [],
+  ignoredIds: string[],
 ): Promise<ConflictError | null> {
   const overlappingSessions = await database
     .selectFrom('sessions')
@@ -48,6 +44,47 @@ export async function findConflict(
         ...details,
         field: 'trainerId',
       });
+}
+
+async function findAppointmentConflict(
+  database: Database,
+  { trainerId, startsAt, endsAt }: SessionColumns,
+  timeZone: string,
+): Promise<ConflictError | null> {
+  const appointment = await database
+    .selectFrom('appointments')
+    .select(['id', 'kind', 'startsAt'])
+    .where('providerId', '=', trainerId)
+    .where('status', '=', 'scheduled')
+    .where('startsAt', '<', endsAt)
+    .where('endsAt', '>', startsAt)
+    .orderBy('startsAt')
+    .executeTakeFirst();
+  if (!appointment?.startsAt) {
+    return null;
+  }
+
+  return new ConflictError('trainer_appointment_conflict', `trainerId ${trainerId} has appointment ${appointment.id}`, {
+    field: 'trainerId',
+    kind: appointment.kind,
+    startsAt: toGymTime(appointment.startsAt, timeZone),
+  });
+}
+
+/**
+ * The refusal for a session that overlaps another in its room, or a session or an appointment of its trainer; else null.
+ * A session may start at the instant at which another ends. `ignoredIds` names the sessions that the same edit rewrites.
+ */
+export async function findConflict(
+  database: Database,
+  columns: SessionColumns,
+  timeZone: string,
+  ignoredIds: string[] = [],
+): Promise<ConflictError | null> {
+  return (
+    (await findSessionConflict(database, columns, timeZone, ignoredIds)) ??
+    findAppointmentConflict(database, columns, timeZone)
+  );
 }
 
 export async function assertNoConflict(

@@ -5,8 +5,8 @@ import { lockUsers } from '../users/lockUsers.ts';
 import { getLiveBookings } from './scheduleQueries.ts';
 
 /**
- * Serializes timetable edits, so that a conflict check still holds when its transaction commits. Take it before any
- * session's lock. Bookings never wait for it.
+ * Serializes timetable edits and the scheduling of appointments, so that a conflict check still holds when its
+ * transaction commits. Take it before any other lock. Class bookings never wait for it.
  */
 export async function lockSchedule(transaction: Transaction): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('schedule'))`.execute(transaction);
