@@ -12,6 +12,9 @@ import {
 } from './common.ts';
 import { shopPlanKindSchema } from './shop.ts';
 
+/** Where a bank's 3-D Secure page sends the buyer back to the app. */
+export const PAYMENT_RETURN_URL = 'gym://payment-return';
+
 /** The app polls a pending order for this long. A later failure is sent as a notification. */
 export const PAYMENT_POLLING_SECONDS = 60;
 export const MAX_ITEM_QUANTITY = 10;
