@@ -11,6 +11,7 @@ import { confirmLateChargesAfterDelay } from './connectFakePayments.ts';
 import { createFakeDependencies } from './createFakeDependencies.ts';
 import { loadDemoGym } from './demo/loadDemoGym.ts';
 import { addCurrentDemoShifts } from './demo/scheduleDemo.ts';
+import { extendDemoSlots } from './demo/slotDemo.ts';
 import { extendDemoTimetable } from './demo/timetableDemo.ts';
 import {
   createEmptyDatabase,
@@ -56,6 +57,7 @@ if (isEmpty) {
   await loadDemoGym(dependencies);
 } else {
   await extendDemoTimetable(dependencies);
+  await extendDemoSlots(dependencies);
   await addCurrentDemoShifts(dependencies);
 }
 

@@ -1,5 +1,4 @@
 import type { Dependencies } from '@gym/server/dependencies';
-import { publishSlots } from '@gym/server/features/appointments/manageSlots';
 import { scheduleAppointment } from '@gym/server/features/appointments/scheduleAppointment';
 import { getAvailableSlots } from '@gym/server/features/appointments/slotQueries';
 import type { PlanRow } from '@gym/server/features/orders/orderQueries';
@@ -9,6 +8,7 @@ import { addDaysToDate, toInstant } from '@gym/server/gymTime';
 import { addHours, addMinutes, subMinutes } from 'date-fns';
 import { demoCatalogue } from './demoCatalogue.ts';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
+import { extendDemoSlots } from './slotDemo.ts';
 
 const HISTORY_DAY_COUNT = 42;
 const PAYMENT_METHODS = ['card', 'card', 'terminal', 'card', 'cash'] as const;
@@ -127,33 +127,6 @@ async function insertOrders(
     .execute();
 }
 
-async function publishDemoSlots({ dependencies, today, personaIds, trainers }: DemoGym): Promise<void> {
-  const massage = {
-    kind: 'massage',
-    providerId: pickCyclically(trainers, 2).id,
-    startTime: '10:00',
-    endTime: '18:00',
-    durationMinutes: 60,
-    intervalMinutes: 60,
-  } as const;
-  const nutrition = {
-    kind: 'nutrition',
-    providerId: personaIds.trainer,
-    startTime: '15:30',
-    endTime: '18:00',
-    durationMinutes: 45,
-    intervalMinutes: 45,
-  } as const;
-  const hoursByDayOffset = [massage, massage, nutrition, massage, massage, nutrition];
-  for (const [dayOffset, hours] of hoursByDayOffset.entries()) {
-    await publishSlots(dependencies, personaIds.staff, {
-      ...hours,
-      date: addDaysToDate(today, dayOffset),
-      weekCount: 4,
-    });
-  }
-}
-
 /** Books the member's unscheduled massage into the first free slot at least `hourCount` hours ahead. */
 async function scheduleMassage({ dependencies, now }: DemoGym, userId: string, hourCount: number): Promise<void> {
   const { database } = dependencies;
@@ -202,7 +175,7 @@ export async function loadShopDemo(gym: DemoGym): Promise<void> {
     'I am moving to Valencia next week.',
   );
 
-  await publishDemoSlots(gym);
+  await extendDemoSlots(dependencies);
   await scheduleMassage(gym, personaIds.credits, 72);
   for (const [index, userId] of massageMemberIds.entries()) {
     await scheduleMassage(gym, userId, 1 + index * 3);

@@ -1,9 +1,10 @@
 import { loadDemoGym } from '@gym/dev/server/demo/loadDemoGym.ts';
+import { extendDemoSlots } from '@gym/dev/server/demo/slotDemo.ts';
 import { extendDemoTimetable } from '@gym/dev/server/demo/timetableDemo.ts';
 import { getTimetable } from '@gym/server/features/timetable/getSessions';
 import { expect, test } from 'vitest';
 import { setTime } from '../../factories/gym.ts';
-import { database, dependencies } from '../../testServer.ts';
+import { clock, database, dependencies } from '../../testServer.ts';
 
 async function getAvailabilities(persona) {
   const { userId } = await database
@@ -35,4 +36,20 @@ test('a demo gym started again a month later has bookable and full classes', asy
   await extendDemoTimetable(dependencies);
 
   expect(await getAvailabilities('unlimited')).toEqual(expect.arrayContaining(['bookable', 'full']));
+});
+
+test('a demo gym started again two months later has future slots of both kinds', async () => {
+  await loadDemoGym(dependencies);
+  setTime('2027-03-11T10:00:00+01:00');
+
+  await extendDemoSlots(dependencies);
+
+  const kinds = await database
+    .selectFrom('appointmentSlots')
+    .select('kind')
+    .distinct()
+    .where('startsAt', '>', clock.now())
+    .orderBy('kind')
+    .execute();
+  expect(kinds).toEqual([{ kind: 'massage' }, { kind: 'nutrition' }]);
 });
