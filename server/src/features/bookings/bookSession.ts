@@ -1,5 +1,6 @@
 import type { BookSessionRequest } from '@gym/contract/bookings';
 import type { ErrorCode } from '@gym/contract/errors';
+import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
@@ -7,7 +8,7 @@ import { getGymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { getUnsuspendedMember } from '../members/memberQueries.ts';
 import { lockActor, lockUsers } from '../users/lockUsers.ts';
-import { countTakenSpots, getBooker, lockSession } from './bookingQueries.ts';
+import { getBooker, lockSession, SPOT_STATUSES } from './bookingQueries.ts';
 import { findBookingObstacle, type BookingObstacle } from './bookingRules.ts';
 import { chargeBooking, describeSession, getBookingPrice } from './chargeBooking.ts';
 
@@ -21,6 +22,27 @@ export const OBSTACLE_ERROR_CODES: Record<BookingObstacle, ErrorCode> = {
   frozen: 'membership_frozen',
   noPlan: 'no_entitlement',
 };
+
+/** `isRepeated`: the user already has this booking, or another live one of the session. */
+async function getOccupancy(
+  transaction: Transaction,
+  userId: string,
+  { id, sessionId }: BookSessionRequest,
+): Promise<{ takenSpotCount: number; isRepeated: boolean }> {
+  const { takenSpotCount, ownBookingCount } = await transaction
+    .selectFrom('bookings')
+    .select((eb) => [
+      eb.fn.countAll<number>().filterWhere('status', 'in', SPOT_STATUSES).as('takenSpotCount'),
+      eb.fn
+        .countAll<number>()
+        .filterWhere('userId', '=', userId)
+        .filterWhere(eb('id', '=', id).or('status', 'not in', ['cancelled', 'expired']))
+        .as('ownBookingCount'),
+    ])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  return { takenSpotCount, isRepeated: ownBookingCount > 0 };
+}
 
 /** Books a spot, or joins the waitlist of a full session. Repeating the request changes nothing. */
 export async function bookSession(
@@ -40,14 +62,8 @@ export async function bookSession(
     } else {
       await lockActor(transaction, userId);
     }
-    const existingBooking = await transaction
-      .selectFrom('bookings')
-      .select('id')
-      .where('sessionId', '=', sessionId)
-      .where('userId', '=', userId)
-      .where((eb) => eb('id', '=', id).or('status', 'not in', ['cancelled', 'expired']))
-      .executeTakeFirst();
-    if (existingBooking) {
+    const { takenSpotCount, isRepeated } = await getOccupancy(transaction, userId, request);
+    if (isRepeated) {
       return;
     }
 
@@ -61,7 +77,7 @@ export async function bookSession(
     }
 
     const booking = { id, sessionId, userId, createdAt: gym.now };
-    if ((await countTakenSpots(transaction, sessionId)) < session.capacity) {
+    if (takenSpotCount < session.capacity) {
       const price = getBookingPrice(session, booker, gym.settings);
       await transaction
         .insertInto('bookings')

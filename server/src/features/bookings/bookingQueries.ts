@@ -1,8 +1,9 @@
 import type { Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { Bookings } from '../../database/schema.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { getEntitlements } from '../memberships/entitlements.ts';
+import { selectEntitlements } from '../memberships/entitlements.ts';
 import { lockUsers } from '../users/lockUsers.ts';
 import type { Booker, ScheduledSession } from './bookingRules.ts';
 
@@ -100,16 +101,27 @@ export function findLiveBooking(
 }
 
 export async function getBooker(database: Database, userId: string): Promise<Booker> {
-  const [entitlements, bookedSessions] = await Promise.all([
-    getEntitlements(database, userId),
-    database
-      .selectFrom('bookings')
-      .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
-      .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
-      .select(['sessions.id', 'classTypes.name as className', 'startsAt', 'endsAt'])
-      .where('userId', '=', userId)
-      .where('bookings.status', '=', 'booked')
-      .execute(),
-  ]);
-  return { userId, entitlements, bookedSessions };
+  const { bookedSessions, ...entitlements } = await selectEntitlements(database, userId)
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('bookings')
+          .innerJoin('sessions', 'sessions.id', 'bookings.sessionId')
+          .innerJoin('classTypes', 'classTypes.id', 'sessions.classTypeId')
+          .select(['sessions.id', 'classTypes.name as className', 'startsAt', 'endsAt'])
+          .where('userId', '=', userId)
+          .where('bookings.status', '=', 'booked'),
+      ).as('bookedSessions'),
+    )
+    .executeTakeFirstOrThrow();
+
+  return {
+    userId,
+    entitlements,
+    bookedSessions: bookedSessions.map((session) => ({
+      ...session,
+      startsAt: new Date(session.startsAt),
+      endsAt: new Date(session.endsAt),
+    })),
+  };
 }

@@ -23,7 +23,7 @@ export function cancelBooking(dependencies: Dependencies, request: CancelBooking
   return database.transaction().execute(async (transaction) => {
     const { booking, session } = await lockBookingForCancellation(transaction, request.bookingId);
     if (booking.userId !== request.userId) {
-      throw new NotFoundError('booking', booking.id);
+      throw new NotFoundError('booking', `${booking.id} of user ${request.userId}`);
     }
     if (booking.status === 'cancelled' || booking.status === 'expired') {
       return session.id;

@@ -1,5 +1,7 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
+import type { DB } from '../../database/schema.ts';
 
 interface DateRange {
   startsOn: string;
@@ -27,31 +29,34 @@ export interface Entitlements {
   grants: CreditGrant[];
 }
 
+/** One row; a caller can add columns to save a round trip. */
+export function selectEntitlements(database: Database, userId: string): SelectQueryBuilder<DB, never, Entitlements> {
+  return database.selectNoFrom((eb) => [
+    jsonArrayFrom(
+      eb
+        .selectFrom('memberships')
+        .innerJoin('plans', 'plans.id', 'memberships.planId')
+        .select(['startsOn', 'endsOn', 'memberships.hasUnlimitedClasses', 'plans.name as planName'])
+        .where('userId', '=', userId)
+        .orderBy('startsOn'),
+    ).as('periods'),
+    jsonArrayFrom(eb.selectFrom('membershipFreezes').select(['startsOn', 'endsOn']).where('userId', '=', userId)).as(
+      'freezes',
+    ),
+    jsonArrayFrom(
+      eb
+        .selectFrom('creditGrants')
+        .select(['id', 'remainingCount', 'expiresOn'])
+        .where('userId', '=', userId)
+        .where('remainingCount', '>', 0)
+        .orderBy('expiresOn')
+        .orderBy('createdAt'),
+    ).as('grants'),
+  ]);
+}
+
 export function getEntitlements(database: Database, userId: string): Promise<Entitlements> {
-  return database
-    .selectNoFrom((eb) => [
-      jsonArrayFrom(
-        eb
-          .selectFrom('memberships')
-          .innerJoin('plans', 'plans.id', 'memberships.planId')
-          .select(['startsOn', 'endsOn', 'memberships.hasUnlimitedClasses', 'plans.name as planName'])
-          .where('userId', '=', userId)
-          .orderBy('startsOn'),
-      ).as('periods'),
-      jsonArrayFrom(eb.selectFrom('membershipFreezes').select(['startsOn', 'endsOn']).where('userId', '=', userId)).as(
-        'freezes',
-      ),
-      jsonArrayFrom(
-        eb
-          .selectFrom('creditGrants')
-          .select(['id', 'remainingCount', 'expiresOn'])
-          .where('userId', '=', userId)
-          .where('remainingCount', '>', 0)
-          .orderBy('expiresOn')
-          .orderBy('createdAt'),
-      ).as('grants'),
-    ])
-    .executeTakeFirstOrThrow();
+  return selectEntitlements(database, userId).executeTakeFirstOrThrow();
 }
 
 export function findRangeOn<Range extends DateRange>(ranges: Range[], date: string): Range | undefined {
