@@ -1,4 +1,5 @@
-import type { BookSessionRequest } from '@gym/contract/bookings';
+import { pastBookingsPageSchema, type BookSessionRequest, type PastBooking } from '@gym/contract/bookings';
+import type { Page } from '@gym/contract/common';
 import {
   memberDetailSchema,
   memberSearchResultsSchema,
@@ -8,8 +9,9 @@ import {
   type MemberDetail,
   type MemberSearchResult,
 } from '@gym/contract/members';
+import { creditLedgerPageSchema, type CreditLedgerEntry } from '@gym/contract/memberships';
 import { sessionSchema, timetableSchema, type Session, type Timetable } from '@gym/contract/sessions';
-import { api } from './api';
+import { api, cursorPaging } from './api';
 
 type ForMember<Request> = Request & { memberId: string };
 
@@ -30,6 +32,24 @@ const memberApi = api.injectEndpoints({
       query: (memberId) => ({ url: `/desk/members/${memberId}/timetable` }),
       responseSchema: timetableSchema,
       providesTags: ['members', 'sessions'],
+    }),
+    getMemberPastBookings: build.infiniteQuery<Page<PastBooking>, string, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg: memberId, pageParam }) => ({
+        url: `/desk/members/${memberId}/past-bookings`,
+        params: { cursor: pageParam },
+      }),
+      responseSchema: pastBookingsPageSchema,
+      providesTags: ['members'],
+    }),
+    getMemberCreditEntries: build.infiniteQuery<Page<CreditLedgerEntry>, string, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg: memberId, pageParam }) => ({
+        url: `/desk/members/${memberId}/credit-entries`,
+        params: { cursor: pageParam },
+      }),
+      responseSchema: creditLedgerPageSchema,
+      providesTags: ['members'],
     }),
     createMember: build.mutation<unknown, MemberData & { id: string }>({
       query: (body) => ({ url: '/desk/members', method: 'POST', body }),
@@ -79,6 +99,8 @@ export const {
   useSearchDeskMembersQuery,
   useGetMemberDetailQuery,
   useGetMemberTimetableQuery,
+  useGetMemberPastBookingsInfiniteQuery,
+  useGetMemberCreditEntriesInfiniteQuery,
   useCreateMemberMutation,
   useUpdateMemberMutation,
   useSetMemberSuspensionMutation,

@@ -1,5 +1,5 @@
 import type { Person } from '@gym/contract/common';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SearchText } from '../hooks/useSearchText';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,6 +19,8 @@ interface MemberSearchProps<Member> {
   renderMember: (member: Member) => ReactNode;
   /** Shown until something is typed. */
   prompt: ReactNode;
+  /** The next step when nobody matches. */
+  noMatchAction?: ComponentProps<typeof EmptyState>['action'];
 }
 
 /** A search field above its results. It fills a Screen. */
@@ -28,6 +30,7 @@ export function MemberSearch<Member extends Person>({
   query,
   renderMember,
   prompt,
+  noMatchAction,
 }: MemberSearchProps<Member>): ReactNode {
   return (
     <>
@@ -49,6 +52,7 @@ export function MemberSearch<Member extends Person>({
                   artworkName="class-generic"
                   title="Nobody found"
                   message="Check the spelling, or type less of the name."
+                  action={noMatchAction}
                 />
               }
             />

@@ -11,30 +11,38 @@ import { useIsCompact } from '../ui/useIsCompact';
 import { Thumbnail } from './Artwork';
 
 interface StaffSessionRowProps {
-  session: StaffSession;
+  classType: Pick<StaffSession['classType'], 'name' | 'artworkName' | 'imageId'>;
+  startsAt: string;
+  isCancelled?: boolean;
   /** One line each, under the class name. */
   details: string[];
   onPress: () => void;
 }
 
-export function StaffSessionRow({ session, details, onPress }: StaffSessionRowProps): ReactNode {
+export function StaffSessionRow({
+  classType,
+  startsAt,
+  isCancelled = false,
+  details,
+  onPress,
+}: StaffSessionRowProps): ReactNode {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
-  const startTime = formatClockTime(session.startsAt);
+  const startTime = formatClockTime(startsAt);
 
   return (
     <Touchable
-      label={[`${session.classType.name} at ${startTime}`, ...details].join(', ')}
+      label={[`${classType.name} at ${startTime}`, ...details].join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       <Text variant="figure" style={styles.time}>
         {startTime}
       </Text>
-      {!isCompact && <Thumbnail subject={session.classType} size={52} />}
+      {!isCompact && <Thumbnail subject={classType} size={52} />}
       <View style={styles.text}>
-        <Text variant="name" style={session.status === 'cancelled' && styles.cancelled}>
-          {session.classType.name}
+        <Text variant="name" style={isCancelled && styles.cancelled}>
+          {classType.name}
         </Text>
         {details.map((detail) => (
           <Text key={detail} variant="detail" color="textSecondary">

@@ -1,10 +1,9 @@
 import type { DeskOverview } from '@gym/contract/desk';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Thumbnail } from '../../components/Artwork';
-import { formatClockTime } from '../../format';
+import { StaffSessionRow } from '../../components/StaffSessionRow';
 import { useGymNow } from '../../hooks/useGymNow';
-import { Row, RowList } from '../../ui/Row';
+import { RowList } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 
 const MAX_SESSION_COUNT = 3;
@@ -21,11 +20,11 @@ export function NextClassesSection({ sessions }: { sessions: DeskOverview['sessi
     <Section title="Next classes">
       <RowList>
         {nextSessions.map(({ id, className, artworkName, imageId, startsAt, bookedCount, capacity, waitlistCount }) => (
-          <Row
+          <StaffSessionRow
             key={id}
-            leading={<Thumbnail subject={{ artworkName, imageId }} size={48} />}
-            title={`${formatClockTime(startsAt)} ${className}`}
-            subtitle={`${bookedCount} of ${capacity} booked${waitlistCount > 0 ? ` · ${waitlistCount} waiting` : ''}`}
+            classType={{ name: className, artworkName, imageId }}
+            startsAt={startsAt}
+            details={[`${bookedCount} of ${capacity} booked${waitlistCount > 0 ? ` · ${waitlistCount} waiting` : ''}`]}
             onPress={() => router.push(`/work/attendees/${id}`)}
           />
         ))}

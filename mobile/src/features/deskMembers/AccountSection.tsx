@@ -1,7 +1,10 @@
 import type { MemberDetail } from '@gym/contract/members';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Cake from 'lucide-react-native/icons/cake';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useSetMemberSuspensionMutation } from '../../api/memberApi';
@@ -56,9 +59,13 @@ export function AccountSection({ member }: { member: MemberDetail }): ReactNode 
   return (
     <Section title="Account">
       <RowGroup>
-        <Row title="Phone" value={member.phone ?? MISSING_VALUE} />
-        <Row title="E-mail" value={member.email ?? MISSING_VALUE} />
-        <Row title="Date of birth" value={member.birthDate ? formatDate(member.birthDate) : MISSING_VALUE} />
+        <Row icon={Phone} title={member.phone ?? MISSING_VALUE} subtitle="Phone" />
+        <Row icon={Mail} title={member.email ?? MISSING_VALUE} subtitle="E-mail" />
+        <Row
+          icon={Cake}
+          title={member.birthDate ? formatDate(member.birthDate) : MISSING_VALUE}
+          subtitle="Date of birth"
+        />
         {member.canManageAccount && (
           <Row icon={Pencil} title="Edit details" onPress={() => router.push(`/desk/members/${member.id}/edit`)} />
         )}

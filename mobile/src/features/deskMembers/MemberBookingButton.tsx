@@ -80,7 +80,7 @@ export function MemberBookingButton({ memberId, session }: { memberId: string; s
             title="Cancel"
             label={`Cancel: ${description}`}
             size="small"
-            variant="danger"
+            variant="outline"
             isPending={cancellationState.isLoading}
             onPress={() => requestCancellation(booking)}
           />

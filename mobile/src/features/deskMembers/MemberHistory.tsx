@@ -1,15 +1,11 @@
 import type { MemberDetail } from '@gym/contract/members';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Thumbnail } from '../../components/Artwork';
-import { BOOKING_STATUS_TAGS } from '../../components/bookingStatusTags';
 import { CreditEntryRow } from '../../components/CreditEntryRow';
-import { DeskOrderRow } from '../../components/DeskOrderRow';
-import { formatDayAndTime } from '../../format';
-import { useGymNow } from '../../hooks/useGymNow';
-import { Row, RowList } from '../../ui/Row';
+import { OrderRow } from '../../components/OrderRow';
+import { PastBookingRow } from '../../components/PastBookingRow';
+import { RowList } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { MemberSessionRow } from './MemberSessionRow';
 
@@ -41,8 +37,6 @@ function HistorySection({ title, rows, emptyText, onSeeAll }: HistorySectionProp
 }
 
 export function MemberHistory({ member }: { member: MemberDetail }): ReactNode {
-  const { today } = useGymNow();
-
   return (
     <>
       <HistorySection
@@ -57,12 +51,13 @@ export function MemberHistory({ member }: { member: MemberDetail }): ReactNode {
         emptyText="Nothing bought yet."
         onSeeAll={() => router.push(`/desk/members/${member.id}/orders`)}
         rows={member.orders.map((order) => (
-          <DeskOrderRow key={order.id} order={order} />
+          <OrderRow key={order.id} order={order} basePath="/desk/orders" />
         ))}
       />
       <HistorySection
         title="Credit history"
         emptyText="No credits yet."
+        onSeeAll={() => router.push(`/desk/members/${member.id}/credit-history`)}
         rows={member.creditEntries.items.map((entry) => (
           <CreditEntryRow key={entry.id} entry={entry} />
         ))}
@@ -70,14 +65,9 @@ export function MemberHistory({ member }: { member: MemberDetail }): ReactNode {
       <HistorySection
         title="Past classes"
         emptyText="No class taken yet."
-        rows={member.pastBookings.items.map(({ id, classType, startsAt, status }) => (
-          <Row
-            key={id}
-            leading={<Thumbnail subject={classType} size={56} />}
-            title={classType.name}
-            subtitle={formatDayAndTime(startsAt, today)}
-            trailing={<Tag {...BOOKING_STATUS_TAGS[status]} />}
-          />
+        onSeeAll={() => router.push(`/desk/members/${member.id}/past-classes`)}
+        rows={member.pastBookings.items.map((booking) => (
+          <PastBookingRow key={booking.id} booking={booking} basePath="/desk/timetable" />
         ))}
       />
     </>

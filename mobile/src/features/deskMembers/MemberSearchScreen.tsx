@@ -26,19 +26,21 @@ function renderMember(member: MemberSearchResult): ReactNode {
   );
 }
 
+function openNewMember(): void {
+  router.push('/desk/members/new');
+}
+
 export function MemberSearchScreen(): ReactNode {
   const searchText = useSearchText();
   const query = useSearchDeskMembersQuery(searchText.debouncedValue || skipToken);
 
   return (
-    <Screen
-      title="Members"
-      headerRight={<IconButton icon={UserPlus} label="Add a member" onPress={() => router.push('/desk/members/new')} />}
-    >
+    <Screen title="Members" headerRight={<IconButton icon={UserPlus} label="Add a member" onPress={openNewMember} />}>
       <MemberSearch
         searchText={searchText}
         query={query}
         renderMember={renderMember}
+        noMatchAction={{ title: 'Add a new member', onPress: openNewMember }}
         prompt={
           <EmptyState
             artworkName="shop-membership"

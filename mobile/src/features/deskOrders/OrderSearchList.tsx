@@ -2,12 +2,10 @@ import type { DeskOrdersQuery, Order } from '@gym/contract/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetDeskOrdersInfiniteQuery } from '../../api/deskOrderApi';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { useSearchText } from '../../hooks/useSearchText';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/form/SearchField';
-import { List } from '../../ui/List';
-import { SkeletonRows } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 
 const MAX_ORDER_NUMBER_LENGTH = 9;
@@ -33,27 +31,21 @@ export function OrderSearchList({ filter, renderOrder, empty }: OrderSearchListP
           onChange={(text) => searchText.onChange(text.replace(/\D/g, '').slice(0, MAX_ORDER_NUMBER_LENGTH))}
         />
       </View>
-      <QueryView query={query} skeleton={<SkeletonRows />}>
-        {({ pages }) => (
-          <List
-            items={pages.flatMap((page) => page.items)}
-            renderItem={renderOrder}
-            empty={
-              orderNumber ? (
-                <EmptyState
-                  artworkName="class-generic"
-                  title={`No order #${orderNumber} here`}
-                  message="Check the number, or find the member and open their orders."
-                />
-              ) : (
-                empty
-              )
-            }
-            onRefresh={query.refetch}
-            paging={query}
-          />
-        )}
-      </QueryView>
+      <PagedList
+        query={query}
+        renderItem={renderOrder}
+        empty={
+          orderNumber ? (
+            <EmptyState
+              artworkName="class-generic"
+              title={`No order #${orderNumber} here`}
+              message="Check the number, or find the member and open their orders."
+            />
+          ) : (
+            empty
+          )
+        }
+      />
     </>
   );
 }

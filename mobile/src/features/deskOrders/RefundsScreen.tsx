@@ -1,7 +1,7 @@
 import type { Order } from '@gym/contract/orders';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { DeskOrderRow } from '../../components/DeskOrderRow';
+import { OrderRow } from '../../components/OrderRow';
 import { formatFullName } from '../../format';
 import { ChipTabs } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,7 +16,7 @@ const TABS: { value: Filter; title: string }[] = [
 ];
 
 function renderOrder(order: Order): ReactNode {
-  return <DeskOrderRow order={order} buyerName={formatFullName(order.member)} />;
+  return <OrderRow order={order} basePath="/desk/orders" buyerName={formatFullName(order.member)} />;
 }
 
 export function RefundsScreen(): ReactNode {

@@ -2,24 +2,22 @@ import { publishSlotsRequestSchema, serviceKindSchema } from '@gym/contract/appo
 import { gymDateSchema, type Person } from '@gym/contract/common';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useGetSlotDayQuery, usePublishSlotsMutation } from '../../api/deskSlotApi';
 import { FormFooter } from '../../components/FormFooter';
 import { serviceKindLabels } from '../../components/orderText';
+import { PosterCard } from '../../components/PosterCard';
 import { QueryView } from '../../components/QueryView';
-import { formatCount, formatFullName } from '../../format';
+import { formatCount, formatDate, formatFullName } from '../../format';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useGymNow } from '../../hooks/useGymNow';
 import { DateTimeField } from '../../ui/form/DateTimeField';
 import { SelectField } from '../../ui/form/SelectField';
-import { Poster } from '../../ui/Poster';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { useShowToast } from '../../ui/Toast';
-import { radii } from '../../ui/tokens';
 
 const KIND_OPTIONS = serviceKindSchema.options.map((kind) => ({ value: kind, title: serviceKindLabels[kind] }));
 const MINUTE_OPTIONS = [15, 30, 45, 60, 75, 90, 120].map((minutes) => ({
@@ -71,11 +69,19 @@ function PublishSlotsForm({ date, providers }: { date: string; providers: Person
     },
   });
   useDiscardGuard(form);
+  const { values } = form;
+  const isMassage = values.kind === 'massage';
 
   return (
     <>
       <ScrollBody>
-        <Poster name={form.values.kind === 'massage' ? 'shop-massage' : 'shop-nutrition'} style={styles.poster} />
+        <PosterCard
+          subject={{ artworkName: isMassage ? 'shop-massage' : 'shop-nutrition', imageId: null }}
+          title={serviceKindLabels[isMassage ? 'massage' : 'nutrition']}
+          detail={`${formatDate(values.date, 'EEE d MMM')} · ${values.startTime}–${values.endTime}`}
+          figure={values.durationMinutes}
+          figureLabel="Minutes"
+        />
         <SelectField label="Service" options={KIND_OPTIONS} {...form.bindField('kind')} />
         <SelectField
           label="With"
@@ -113,7 +119,3 @@ export function PublishSlotsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  poster: { height: 120, borderRadius: radii.card },
-});

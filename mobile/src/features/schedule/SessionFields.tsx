@@ -1,14 +1,14 @@
 import type { PlanningOptions } from '@gym/contract/planning';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '../../components/Artwork';
-import { formatFullName } from '../../format';
+import { PosterCard } from '../../components/PosterCard';
+import { formatDate, formatFullName } from '../../format';
 import type { Form } from '../../hooks/useForm';
 import { useGymNow } from '../../hooks/useGymNow';
 import { DateTimeField } from '../../ui/form/DateTimeField';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
-import { radii, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import type { SessionValues } from './sessionForm';
 
 const DEFAULT_ARTWORK = { artworkName: 'class-generic', imageId: null } as const;
@@ -22,10 +22,19 @@ interface SessionFieldsProps {
 export function SessionFields({ bindField, options, onRoomChange }: SessionFieldsProps): ReactNode {
   const { today } = useGymNow();
   const classType = options.classTypes.find(({ id }) => id === bindField('classTypeId').value);
+  const room = options.rooms.find(({ id }) => id === bindField('roomId').value);
+  const trainer = options.employees.find(({ id }) => id === bindField('trainerId').value);
+  const date = bindField('date').value;
 
   return (
     <>
-      <Artwork subject={classType ?? DEFAULT_ARTWORK} style={styles.artwork} />
+      <PosterCard
+        subject={classType ?? DEFAULT_ARTWORK}
+        title={classType?.name ?? 'Which class?'}
+        detail={[date && formatDate(date, 'EEE d MMM'), room?.name, trainer?.firstName].filter(Boolean).join(' · ')}
+        figure={bindField('startTime').value || '––:––'}
+        figureLabel="Starts"
+      />
       <SelectField
         label="Class"
         options={options.classTypes.map(({ id, name }) => ({ value: id, title: name }))}
@@ -60,7 +69,6 @@ export function SessionFields({ bindField, options, onRoomChange }: SessionField
 }
 
 const styles = StyleSheet.create({
-  artwork: { height: 96, borderRadius: radii.card },
   numbers: { flexDirection: 'row', gap: spacing.sm },
   number: { flex: 1 },
 });

@@ -62,7 +62,9 @@ export function TimetableEditorScreen(): ReactNode {
             items={sessions}
             renderItem={(session) => (
               <StaffSessionRow
-                session={session}
+                classType={session.classType}
+                startsAt={session.startsAt}
+                isCancelled={session.status === 'cancelled'}
                 details={[`${session.trainer.firstName} · ${session.roomName}`, describeBookings(session)]}
                 onPress={() => router.push(`/desk/timetable/${session.id}`)}
               />

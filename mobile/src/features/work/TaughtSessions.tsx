@@ -27,7 +27,9 @@ export function TaughtSessions({ title, sessions }: { title: string; sessions: S
         {sessions.map((session) => (
           <StaffSessionRow
             key={session.id}
-            session={session}
+            classType={session.classType}
+            startsAt={session.startsAt}
+            isCancelled={session.status === 'cancelled'}
             details={[describeSession(session, today)]}
             onPress={() => router.push(`/work/attendees/${session.id}`)}
           />

@@ -48,7 +48,7 @@ function CandidateRow({
     <Row
       leading={<Avatar person={member} />}
       title={name}
-      subtitle={`Member ${member.memberNumber}`}
+      subtitle={`No. ${member.memberNumber}`}
       trailing={
         <Button
           title="Add"

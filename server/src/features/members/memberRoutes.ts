@@ -14,6 +14,7 @@ import { checkInMember } from './checkInMember.ts';
 import { getMemberDetail } from './getMemberDetail.ts';
 import { registerMemberBookingRoutes } from './memberBookingRoutes.ts';
 import { registerMemberEntitlementRoutes } from './memberEntitlementRoutes.ts';
+import { registerMemberHistoryRoutes } from './memberHistoryRoutes.ts';
 import { createMember, updateMember } from './saveMember.ts';
 import { searchMembers } from './searchMembers.ts';
 import { setSuspension } from './setSuspension.ts';
@@ -69,4 +70,5 @@ export function registerMemberRoutes(server: Server, dependencies: Dependencies)
 
   registerMemberBookingRoutes(server, dependencies);
   registerMemberEntitlementRoutes(server, dependencies);
+  registerMemberHistoryRoutes(server, dependencies);
 }

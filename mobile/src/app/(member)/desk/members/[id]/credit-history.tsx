@@ -1,0 +1,1 @@
+export { MemberCreditHistoryScreen as default } from '../../../../../features/deskMembers/MemberCreditHistoryScreen';

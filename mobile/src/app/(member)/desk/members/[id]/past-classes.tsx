@@ -1,0 +1,1 @@
+export { MemberPastClassesScreen as default } from '../../../../../features/deskMembers/MemberPastClassesScreen';
