@@ -37,6 +37,10 @@ export async function createSaleRow({ paidAt, cents = 1000, itemName = 'Towel', 
   return order;
 }
 
+export async function createRefundRow(order, { amountCents, refundedAt }) {
+  await database.insertInto('refunds').values({ orderId: order.id, amountCents, refundedAt }).execute();
+}
+
 export function getGymReport(user, period = JANUARY) {
   return callApi(user, 'GET', `/reports?${new URLSearchParams(period)}`);
 }

@@ -2,9 +2,10 @@ import { exportNameSchema } from '@gym/contract/reports';
 import { describe, expect, test } from 'vitest';
 import { createBooking, createSession } from '../../factories/bookings.ts';
 import { createDoorVisit } from '../../factories/door.ts';
-import { createSaleRow, getCsvExport, getGymReport } from '../../factories/reports.ts';
+import { createRefundRow, createSaleRow, getCsvExport, getGymReport } from '../../factories/reports.ts';
+import { buyPlans, createClassPack, sendChargeWebhook } from '../../factories/shop.ts';
 import { createMember, createMembership, createOwner, createStaff, createTrainer } from '../../factories/users.ts';
-import { database } from '../../testServer.ts';
+import { clock, database } from '../../testServer.ts';
 
 async function getStaffReport(period = undefined) {
   return getGymReport(await createStaff(), period);
@@ -26,12 +27,8 @@ const WORKED_SHIFT = { status: 'closed', clockedInAt: '2027-01-05T08:55+01', clo
 
 describe('sales', () => {
   test('subtracts a refund on the day that it was made', async () => {
-    await createSaleRow({
-      paidAt: '2027-01-04T12:00+01',
-      cents: 6900,
-      refundedCents: 900,
-      refundedAt: '2027-01-06T12:00+01',
-    });
+    const order = await createSaleRow({ paidAt: '2027-01-04T12:00+01', cents: 6900 });
+    await createRefundRow(order, { amountCents: 900, refundedAt: '2027-01-06T12:00+01' });
 
     const { sales } = await getStaffReport({ startsOn: '2027-01-04', endsOn: '2027-01-06' });
 
@@ -40,6 +37,17 @@ describe('sales', () => {
       refundedCents: 900,
       days: [{ netCents: 6900 }, { netCents: 0 }, { netCents: -900 }],
     });
+  });
+
+  test('subtracts each part of a refund on its own day', async () => {
+    const order = await buyPlans(await createMember(), [await createClassPack({ priceCents: 8900 })]);
+    await sendChargeWebhook(order, { refundedCents: 1000 });
+    clock.setTime('2027-01-12T10:00+01:00');
+    await sendChargeWebhook(order, { refundedCents: 1500 });
+
+    const { sales } = await getStaffReport({ startsOn: '2027-01-11', endsOn: '2027-01-12' });
+
+    expect(sales.days).toMatchObject([{ netCents: 7900 }, { netCents: -500 }]);
   });
 
   test("bounds the period at the gym's midnight", async () => {
@@ -155,7 +163,8 @@ describe('CSV export', () => {
   });
 
   test('writes a refund as a negative number', async () => {
-    await createSaleRow({ paidAt: '2026-12-20T12:00+01', refundedCents: 950, refundedAt: '2027-01-06T12:00+01' });
+    const order = await createSaleRow({ paidAt: '2026-12-20T12:00+01' });
+    await createRefundRow(order, { amountCents: 950, refundedAt: '2027-01-06T12:00+01' });
 
     expect(await getCsvExport(await createOwner(), 'payments')).toMatch(
       /\r\n"2027-01-06 12:00","Refund",\d+,"\d+","cash",-9\.5\r\n$/,

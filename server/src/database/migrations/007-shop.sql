@@ -28,9 +28,8 @@ create table orders (
   refund_reason refund_reason,
   -- The value that refunded_cents has to reach while the status is 'refunding'.
   refund_target_cents integer not null default 0,
+  -- The sum of the order's rows in refunds.
   refunded_cents integer not null default 0,
-  -- Time of the latest refund.
-  refunded_at timestamptz,
   withdrawal_status withdrawal_status,
   withdrawal_requested_at timestamptz,
   withdrawal_reason text not null default '',
@@ -43,7 +42,15 @@ create index on orders (user_id, order_number desc);
 create index on orders (created_at) where status in ('pending', 'refunding');
 create index on orders (order_number) where withdrawal_status = 'requested';
 create index on orders (paid_at) where paid_at is not null;
-create index on orders (refunded_at) where refunded_at is not null;
+
+-- One row each time that money went back to the member.
+create table refunds (
+  id uuid primary key default gen_random_uuid(),
+  order_id uuid not null references orders,
+  amount_cents integer not null check (amount_cents > 0),
+  refunded_at timestamptz not null
+);
+create index on refunds (refunded_at);
 
 -- An item keeps the terms under which it was bought, whatever happens to its plan later.
 create table order_items (

@@ -53,11 +53,8 @@ export async function recordRefund(
   }
 
   const isComplete = order.status === 'refunding' && refundedCents >= order.refundTargetCents;
-  await updateOrder(transaction, order.id, {
-    refundedCents,
-    refundedAt: now,
-    status: isComplete ? 'refunded' : order.status,
-  });
+  await updateOrder(transaction, order.id, { refundedCents, status: isComplete ? 'refunded' : order.status });
+  await transaction.insertInto('refunds').values({ orderId: order.id, amountCents, refundedAt: now }).execute();
   await notifyBuyer(dependencies, transaction, order, {
     title: `${formatPrice(amountCents)} refunded for order #${order.orderNumber}`,
     body:

@@ -23,7 +23,8 @@ async function getPaymentsTable({ database, timeZone, startsAt, endsAt }: Report
     .where('paidAt', '>=', startsAt)
     .where('paidAt', '<', endsAt);
   const refunds = orders
-    .select((eb) => [eb.val('Refund').as('type'), 'refundedAt as occurredAt', eb.neg('refundedCents').as('cents')])
+    .innerJoin('refunds', 'refunds.orderId', 'orders.id')
+    .select((eb) => [eb.val('Refund').as('type'), 'refundedAt as occurredAt', eb.neg('amountCents').as('cents')])
     .where('refundedAt', '>=', startsAt)
     .where('refundedAt', '<', endsAt);
   const rows = await payments

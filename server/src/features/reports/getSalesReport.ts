@@ -7,24 +7,34 @@ const BEST_SELLER_COUNT = 5;
 
 interface DailyTotal {
   date: string;
-  orderCount: number;
+  rowCount: number;
   cents: number;
 }
 
-function getDailyTotals(
-  { database, timeZone, startsAt, endsAt }: ReportScope,
-  timeColumn: 'paidAt' | 'refundedAt',
-  amountColumn: 'paidCents' | 'refundedCents',
-): Promise<DailyTotal[]> {
+function getDailyPayments({ database, timeZone, startsAt, endsAt }: ReportScope): Promise<DailyTotal[]> {
   return database
     .selectFrom('orders')
     .select((eb) => [
-      sql<string>`(${eb.ref(timeColumn)} at time zone ${timeZone})::date`.as('date'),
-      eb.fn.countAll<number>().as('orderCount'),
-      eb.fn.sum<number>(amountColumn).as('cents'),
+      sql<string>`(paid_at at time zone ${timeZone})::date`.as('date'),
+      eb.fn.countAll<number>().as('rowCount'),
+      eb.fn.sum<number>('paidCents').as('cents'),
     ])
-    .where(timeColumn, '>=', startsAt)
-    .where(timeColumn, '<', endsAt)
+    .where('paidAt', '>=', startsAt)
+    .where('paidAt', '<', endsAt)
+    .groupBy('date')
+    .execute();
+}
+
+function getDailyRefunds({ database, timeZone, startsAt, endsAt }: ReportScope): Promise<DailyTotal[]> {
+  return database
+    .selectFrom('refunds')
+    .select((eb) => [
+      sql<string>`(refunded_at at time zone ${timeZone})::date`.as('date'),
+      eb.fn.countAll<number>().as('rowCount'),
+      eb.fn.sum<number>('amountCents').as('cents'),
+    ])
+    .where('refundedAt', '>=', startsAt)
+    .where('refundedAt', '<', endsAt)
     .groupBy('date')
     .execute();
 }
@@ -52,19 +62,19 @@ function getCentsOn(totals: DailyTotal[], date: string): number {
   return totals.find((total) => total.date === date)?.cents ?? 0;
 }
 
-function sumTotals(totals: DailyTotal[], field: 'orderCount' | 'cents'): number {
+function sumTotals(totals: DailyTotal[], field: 'rowCount' | 'cents'): number {
   return totals.reduce((sum, total) => sum + total[field], 0);
 }
 
 /** A refund counts on the day that it was made, not on the day of its sale. */
 export async function getSalesReport(scope: ReportScope): Promise<Report['sales']> {
-  const payments = await getDailyTotals(scope, 'paidAt', 'paidCents');
-  const refunds = await getDailyTotals(scope, 'refundedAt', 'refundedCents');
+  const payments = await getDailyPayments(scope);
+  const refunds = await getDailyRefunds(scope);
   const dayCount = countDaysBetween(scope.startsOn, scope.endsOn) + 1;
   const dates = Array.from({ length: dayCount }, (_, dayOffset) => addDaysToDate(scope.startsOn, dayOffset));
 
   return {
-    orderCount: sumTotals(payments, 'orderCount'),
+    orderCount: sumTotals(payments, 'rowCount'),
     paidCents: sumTotals(payments, 'cents'),
     refundedCents: sumTotals(refunds, 'cents'),
     days: dates.map((date) => ({ date, netCents: getCentsOn(payments, date) - getCentsOn(refunds, date) })),
