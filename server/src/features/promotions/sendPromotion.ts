@@ -16,9 +16,7 @@ export function sendPromotion(dependencies: Dependencies, authorId: string, prom
       .returning('id')
       .executeTakeFirst();
     if (createdPromotion) {
-      await enqueueJobs(dependencies, transaction, notifyPromotionJob, [
-        { promotionId: promotion.id, afterUserId: null },
-      ]);
+      await enqueueJobs(dependencies, transaction, notifyPromotionJob, [{ promotionId: promotion.id }]);
       await publishLiveEvent(transaction, { type: 'dataChanged', topics: ['promotions'], audience: 'staff' });
     }
   });

@@ -1,12 +1,13 @@
 import { formatDayAndTime } from '../../gymTime.ts';
-import type { Job } from '../../jobs/job.ts';
+import { enqueueJobs, type Job } from '../../jobs/job.ts';
 import { getGymSettings } from '../gym/gymQueries.ts';
-import { createNotifications } from '../notifications/createNotifications.ts';
+import type { NotificationContent } from '../notifications/createNotifications.ts';
+import { notifyUserBatch } from '../notifications/notifyUserBatch.ts';
 
 /** Sends every member one `new-class` notification about a session, or about the series that it starts. */
-export const announceSessionJob: Job<{ sessionId: string }> = {
+export const announceSessionJob: Job<{ sessionId: string; afterUserId?: string }> = {
   name: 'announce-session',
-  async run(dependencies, { sessionId }) {
+  async run(dependencies, { sessionId, afterUserId }) {
     const { database } = dependencies;
     const session = await database
       .selectFrom('sessions')
@@ -21,28 +22,21 @@ export const announceSessionJob: Job<{ sessionId: string }> = {
     }
 
     const start = formatDayAndTime(session.startsAt, (await getGymSettings(database)).timeZone);
-    const recipients = await database
-      .selectFrom('users')
-      .select('id')
-      .where('onboardedAt', 'is not', null)
-      .where('suspendedAt', 'is', null)
-      .where('deletedAt', 'is', null)
-      .execute();
-    await database.transaction().execute((transaction) =>
-      createNotifications(
-        dependencies,
-        transaction,
-        recipients.map(({ id }) => ({
-          userId: id,
-          senderId: session.trainerId,
-          workflow: 'new-class',
-          title: `New class: ${session.name}`,
-          body: `With ${session.firstName}, ${session.seriesId ? 'every week from' : 'on'} ${start}.`,
-          path: `/sessions/${sessionId}`,
-          deduplicationKey: `new-class:${sessionId}`,
-          expiresAt: session.startsAt,
-        })),
-      ),
-    );
+    const notification: NotificationContent = {
+      senderId: session.trainerId,
+      workflow: 'new-class',
+      title: `New class: ${session.name}`,
+      body: `With ${session.firstName}, ${session.seriesId ? 'every week from' : 'on'} ${start}.`,
+      path: `/sessions/${sessionId}`,
+      deduplicationKey: `new-class:${sessionId}`,
+      expiresAt: session.startsAt,
+    };
+
+    await database.transaction().execute(async (transaction) => {
+      const lastUserId = await notifyUserBatch(dependencies, transaction, notification, afterUserId);
+      if (lastUserId) {
+        await enqueueJobs(dependencies, transaction, announceSessionJob, [{ sessionId, afterUserId: lastUserId }]);
+      }
+    });
   },
 };
