@@ -9,6 +9,7 @@ import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts
 import { eraseUserMessages } from '../chat/eraseUserMessages.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { deleteImages, deleteUserImages } from '../media/deleteImages.ts';
+import { lockOrdersOfUser } from '../orders/orderQueries.ts';
 import { eraseCommunityData } from '../posts/communityAccountData.ts';
 import { revokeGrantJob } from './accountJobs.ts';
 import { endEmployment } from './endEmployment.ts';
@@ -111,12 +112,7 @@ export function deleteAccount(
   { userId, actorId, isPostTextErased }: AccountDeletion,
 ): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
-    // Comes first, because orders are locked before users.
-    await transaction
-      .updateTable('orders')
-      .set({ withdrawalReason: '', withdrawalReply: '' })
-      .where('userId', '=', userId)
-      .execute();
+    await lockOrdersOfUser(transaction, userId);
     if (!(await lockDeletableUser(transaction, userId))) {
       return;
     }
@@ -133,6 +129,12 @@ export function deleteAccount(
     for (const table of ERASED_TABLES) {
       await transaction.deleteFrom(table).where('userId', '=', userId).execute();
     }
+    await transaction
+      .updateTable('orders')
+      .set({ withdrawalReason: '', withdrawalReply: '' })
+      .where('userId', '=', userId)
+      .where('withdrawalStatus', 'is not', null)
+      .execute();
     await transaction.updateTable('accessEvents').set({ userId: null }).where('userId', '=', userId).execute();
     await transaction
       .updateTable('users')

@@ -4,14 +4,14 @@ import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.
 import type { Actor } from '../../http/server.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor, lockUsers } from '../users/lockUsers.ts';
 import { replaceActivationCode } from './activationCodes.ts';
 import { isLinked } from './isLinked.ts';
 
 /** A code with which the user adds the sign-in of another phone. */
 export function issueOwnCode({ database, clock }: Dependencies, userId: string): Promise<ActivationCode> {
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [userId]);
+    await lockActor(transaction, userId);
     return replaceActivationCode(
       transaction,
       { userId, purpose: 'deviceMove', issuerId: userId },

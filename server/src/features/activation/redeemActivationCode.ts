@@ -11,6 +11,7 @@ import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts
 import { getGymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent, publishUserDataChange } from '../live/publishLiveEvent.ts';
 import { createNotifications } from '../notifications/createNotifications.ts';
+import { lockOrdersOfUser } from '../orders/orderQueries.ts';
 import { getCurrentUser } from '../users/getCurrentUser.ts';
 import { lockUsers } from '../users/lockUsers.ts';
 import { hashActivationCode, revokeActivationCodes } from './activationCodes.ts';
@@ -88,6 +89,7 @@ export async function redeemActivationCode(
       .selectAll()
       .where('codeHash', '=', codeHash)
       .where('expiresAt', '>', gym.now);
+    await lockOrdersOfUser(transaction, actor.id);
     await lockUsers(transaction, [actor.id, (await codeQuery.executeTakeFirstOrThrow(createInvalidCodeError)).userId]);
     const code = await codeQuery.executeTakeFirstOrThrow(createInvalidCodeError);
     if (code.redeemerAuthSessionId === actor.authSessionId) {

@@ -2,6 +2,7 @@ import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { deleteImages } from '../media/deleteImages.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getOppositeSide } from './chatSide.ts';
 import { withdrawMessageNotification } from './messageNotifications.ts';
 import { findMessageRow, getSenderSide } from './messageQueries.ts';
@@ -30,6 +31,7 @@ async function updateAwaitingReply(transaction: Transaction, conversationId: str
 export function deleteMessage(dependencies: Dependencies, userId: string, messageId: string): Promise<void> {
   const { database, clock } = dependencies;
   return database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, userId);
     const message = await findMessageRow(transaction, messageId);
     if (message?.senderId !== userId) {
       throw new NotFoundError('message', messageId);

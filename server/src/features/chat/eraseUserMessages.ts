@@ -4,6 +4,14 @@ import { publishLiveEvent, publishUserDataChange } from '../live/publishLiveEven
 
 /** For account deletion: erases what the user sent, and their whole conversation with reception. */
 export async function eraseUserMessages(transaction: Transaction, userId: string): Promise<void> {
+  // A conversation is locked before its messages, which its other party may be marking as read.
+  await transaction
+    .selectFrom('conversations')
+    .select('id')
+    .where('id', 'in', transaction.selectFrom('messages').select('conversationId').where('senderId', '=', userId))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   await transaction
     .deleteFrom('conversations')
     .where('firstUserId', '=', userId)

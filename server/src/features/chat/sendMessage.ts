@@ -6,6 +6,7 @@ import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import type { Actor } from '../../http/server.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { attachImages } from '../media/attachImages.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getConversationKey, type ChatSide } from './chatSide.ts';
 import { notifyRecipient } from './messageNotifications.ts';
 import { findMessageRow, getMessageRow, toMessage } from './messageQueries.ts';
@@ -46,6 +47,7 @@ export function sendMessage(
   request: SendMessageRequest,
 ): Promise<Message> {
   return dependencies.database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, actor.id, side.peerId === null ? [] : [side.peerId]);
     await getPeer(transaction, side);
     const conversation = await lockConversation(transaction, side);
 

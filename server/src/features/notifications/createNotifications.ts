@@ -22,6 +22,21 @@ export interface NewNotification {
 
 const BATCH_SIZE = 100;
 
+/** A deleted user keeps their bookings until a job cancels them, so callers can still name that user. */
+async function omitDeletedUsers(
+  transaction: Transaction,
+  notifications: NewNotification[],
+): Promise<NewNotification[]> {
+  const userIds = notifications.map(({ userId }) => userId);
+  const deletedUsers = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('deletedAt', 'is not', null)
+    .execute();
+  return notifications.filter(({ userId }) => !deletedUsers.some(({ id }) => id === userId));
+}
+
 /** Stores the notifications and enqueues their pushes. */
 export async function createNotifications(
   dependencies: Pick<Dependencies, 'jobQueue' | 'clock'>,
@@ -31,9 +46,13 @@ export async function createNotifications(
   const createdAt = dependencies.clock.now();
 
   for (let index = 0; index < notifications.length; index += BATCH_SIZE) {
+    const batch = await omitDeletedUsers(transaction, notifications.slice(index, index + BATCH_SIZE));
+    if (batch.length === 0) {
+      continue;
+    }
     const createdRows = await transaction
       .insertInto('notifications')
-      .values(notifications.slice(index, index + BATCH_SIZE).map((notification) => ({ ...notification, createdAt })))
+      .values(batch.map((notification) => ({ ...notification, createdAt })))
       .onConflict((conflict) => conflict.columns(['userId', 'deduplicationKey']).doNothing())
       .returning(['id', 'userId'])
       .execute();

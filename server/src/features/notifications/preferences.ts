@@ -1,5 +1,6 @@
 import type { Preferences, PreferenceSwitch, Workflow } from '@gym/contract/notifications';
 import type { Database } from '../../database/database.ts';
+import { lockActor } from '../users/lockUsers.ts';
 
 export const DEFAULT_PREFERENCES: Preferences = {
   areRemindersEnabled: true,
@@ -39,10 +40,13 @@ export function updatePreferences(
   userId: string,
   changes: Partial<Preferences>,
 ): Promise<Preferences> {
-  return database
-    .insertInto('notificationPreferences')
-    .values({ ...DEFAULT_PREFERENCES, ...changes, userId })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ ...changes, userId }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, userId);
+    return transaction
+      .insertInto('notificationPreferences')
+      .values({ ...DEFAULT_PREFERENCES, ...changes, userId })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ ...changes, userId }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
 }

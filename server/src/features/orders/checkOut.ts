@@ -2,7 +2,7 @@ import type { CheckoutRequest } from '@gym/contract/orders';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
 import type { Charge } from '../../ports/PaymentGateway.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { recordCharge } from './applyCharge.ts';
 import { createOrder, findRepeatedOrder } from './createOrder.ts';
 import { findPendingOrderId, lockPlans, type OrderRow } from './orderQueries.ts';
@@ -14,7 +14,7 @@ function createCardOrder(
 ): Promise<OrderRow> {
   return database.transaction().execute(async (transaction) => {
     const plans = await lockPlans(transaction, lines);
-    await lockUsers(transaction, [userId]);
+    await lockActor(transaction, userId);
     const newOrder = { id, userId, paymentMethod: 'card', paymentMethodToken, createdAt: clock.now() } as const;
     const repeatedOrder = await findRepeatedOrder(transaction, newOrder);
     if (repeatedOrder) {

@@ -26,6 +26,17 @@ export async function lockOrder(transaction: Transaction, orderId: string, userI
   return order;
 }
 
+/** For a transaction that changes the user's orders and locks the user afterwards. */
+export async function lockOrdersOfUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('orders')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function lockPlans(transaction: Transaction, lines: { planId: string }[]): Promise<PlanRow[]> {
   const planIds = lines.map((line) => line.planId);
   return transaction

@@ -3,6 +3,7 @@ import { addDaysToDate, toGymDate } from '../../gymTime.ts';
 import { ConflictError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext, type GymContext } from '../gym/gymQueries.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { notifyBuyer } from './notifyBuyer.ts';
 import { lockOrder, updateOrder, type OrderRow } from './orderQueries.ts';
 
@@ -26,6 +27,7 @@ export function requestWithdrawal(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const order = await lockOrder(transaction, orderId, userId);
+    await lockActor(transaction, userId);
     if (order.withdrawalStatus) {
       return;
     }

@@ -24,6 +24,7 @@ export async function completeOnboarding(
     .set({ ...request, onboardedAt: gym.now })
     .where('id', '=', userId)
     .where('onboardedAt', 'is', null)
+    .where('deletedAt', 'is', null)
     .execute();
   return getCurrentUser(database, clock, userId);
 }
