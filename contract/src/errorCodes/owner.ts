@@ -4,6 +4,8 @@ export const ownerErrorCodes = [
   'activation_attempts_exceeded',
   'activation_role_conflict',
   'activation_booking_conflict',
+  'activation_shift_conflict',
+  'activation_appointment_conflict',
   'member_already_linked',
   'team_needs_owner',
   'time_zone_unknown',

@@ -238,6 +238,19 @@ describe('relink by the owner', () => {
     expect((await signInWithSubject('lost-phone')).id).not.toBe(member.id);
   });
 
+  test('revokes the Apple grant of the old sign-in', async () => {
+    const member = await createLinkedMember('lost-phone');
+    await database.updateTable('identities').set({ providerRefreshToken: 'grant' }).execute();
+    const newUser = await signInWithSubject('new-phone');
+    const revokedGrants = [];
+    dependencies.identityVerifiers = { apple: { revokeGrant: async (token) => revokedGrants.push(token) } };
+
+    await redeemCode(newUser, await issueMemberCode(await createOwner(), member, { isRelinkAccepted: true }));
+    await runQueuedJobs();
+
+    expect(revokedGrants).toEqual(['grant']);
+  });
+
   test('notifies the member in the app and by e-mail', async () => {
     const { member } = await relinkMember();
     await runQueuedJobs();

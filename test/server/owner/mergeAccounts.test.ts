@@ -4,6 +4,7 @@ import { callApi } from '../../factories/api.ts';
 import { bookSession, cancelBooking, createBooking, createSession, getBooking } from '../../factories/bookings.ts';
 import { createChatMembers, getChatTexts, sendChatMessage } from '../../factories/chat.ts';
 import { createCommunityMember, createPost, followMember, likePost } from '../../factories/community.ts';
+import { createShift } from '../../factories/shifts.ts';
 import {
   buyAppointment,
   buyPlans,
@@ -12,8 +13,15 @@ import {
   createClassPack,
   getMemberOrder,
 } from '../../factories/shop.ts';
-import { createMember, createOwner, createPlan, createStaff, getCreditBalance } from '../../factories/users.ts';
-import { database } from '../../testServer.ts';
+import {
+  createMember,
+  createOwner,
+  createPlan,
+  createStaff,
+  createTrainer,
+  getCreditBalance,
+} from '../../factories/users.ts';
+import { clock, database } from '../../testServer.ts';
 
 /** Links `member` to a new record with these options, and resolves to the linked user. */
 async function mergeIntoRecord(member, overrides = {}) {
@@ -115,6 +123,30 @@ test('keeps both appointments that were at the same time, one of them to schedul
     .orderBy('status')
     .execute();
   expect(appointments).toEqual([{ status: 'unscheduled' }, { status: 'scheduled' }]);
+});
+
+test('refuses while both accounts are clocked in', async () => {
+  const [trainer, record] = [await createTrainer(), await createUnlinkedMember({ role: 'trainer' })];
+  for (const employee of [trainer, record]) {
+    await createShift(employee, { status: 'open', clockedInAt: clock.now() });
+  }
+
+  const request = redeemCode(trainer, await issueMemberCode(await createOwner(), record));
+
+  await expect(request).rejects.toMatchObject({ code: 'activation_shift_conflict' });
+});
+
+test('refuses while the accounts provide overlapping appointments', async () => {
+  const [trainer, record] = [await createTrainer(), await createUnlinkedMember({ role: 'trainer' })];
+  for (const provider of [trainer, record]) {
+    const member = await createMember();
+    const slot = await createAppointmentSlot({ provider, startsAt: '2027-01-14T10:00:00+01:00' });
+    await chooseSlot(member, await buyAppointment(member), slot);
+  }
+
+  const request = redeemCode(trainer, await issueMemberCode(await createOwner(), record));
+
+  await expect(request).rejects.toMatchObject({ code: 'activation_appointment_conflict' });
 });
 
 test("joins both accounts' conversations with reception", async () => {

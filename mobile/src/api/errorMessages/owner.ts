@@ -10,6 +10,9 @@ export const ownerErrorMessages: ErrorMessages<(typeof ownerErrorCodes)[number]>
     'This account has a role at the gym. Get the code on this phone and enter it on the other one.',
   activation_booking_conflict: ({ className }) =>
     `Both accounts have a booking for the same ${className} class. Cancel one, then enter the code again.`,
+  activation_shift_conflict: 'Both accounts are clocked in. Clock out of one, then enter the code again.',
+  activation_appointment_conflict:
+    'Both accounts give an appointment at the same time. Ask reception to cancel one, then enter the code again.',
   member_already_linked:
     'This member already signs in. They can get a code under Account, or the owner can relink them.',
   team_needs_owner: 'The gym needs an owner. Make someone else an owner first.',

@@ -1,7 +1,7 @@
 import type { IdentityProviderName } from '@gym/contract/auth';
 import type { FeatureJobs, Job, PeriodicJob } from '../../jobs/job.ts';
 
-/** Stores the provider's refresh token, which account deletion needs to revoke the grant. */
+/** Stores the provider's refresh token, which `revokeGrantJob` needs. */
 export const exchangeAuthorizationCodeJob: Job<{
   provider: IdentityProviderName;
   subject: string;

@@ -1,12 +1,12 @@
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotifications, type NotificationContent } from './createNotifications.ts';
+import { createNotifications, type NewNotification } from './createNotifications.ts';
 
 /** Sends the notification to every staff member and owner. */
 export async function notifyStaff(
   dependencies: Dependencies,
   transaction: Transaction,
-  notification: NotificationContent,
+  notification: Omit<NewNotification, 'userId'>,
 ): Promise<void> {
   const staff = await transaction
     .selectFrom('users')

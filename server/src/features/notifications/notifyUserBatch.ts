@@ -1,6 +1,8 @@
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotifications, type NotificationContent } from './createNotifications.ts';
+import { createNotifications, type NewNotification } from './createNotifications.ts';
+
+export type BroadcastNotification = Omit<NewNotification, 'userId'>;
 
 const RECIPIENTS_PER_BATCH = 500;
 
@@ -11,7 +13,7 @@ const RECIPIENTS_PER_BATCH = 500;
 export async function notifyUserBatch(
   dependencies: Dependencies,
   transaction: Transaction,
-  notification: NotificationContent,
+  notification: BroadcastNotification,
   afterUserId?: string,
 ): Promise<string | undefined> {
   let query = transaction

@@ -1,7 +1,6 @@
 import { promotionDestinationSchema, type PromotionDestination } from '@gym/contract/promotions';
 import { enqueueJobs, type FeatureJobs, type Job } from '../../jobs/job.ts';
-import type { NotificationContent } from '../notifications/createNotifications.ts';
-import { notifyUserBatch } from '../notifications/notifyUserBatch.ts';
+import { notifyUserBatch, type BroadcastNotification } from '../notifications/notifyUserBatch.ts';
 
 const DESTINATION_PATHS: Record<PromotionDestination, string> = {
   memberships: '/shop?tab=memberships',
@@ -21,7 +20,7 @@ export const notifyPromotionJob: Job<{ promotionId: string; afterUserId?: string
         .select(['title', 'body', 'destination'])
         .where('id', '=', promotionId)
         .executeTakeFirstOrThrow();
-      const notification: NotificationContent = {
+      const notification: BroadcastNotification = {
         workflow: 'promotion',
         title,
         body,

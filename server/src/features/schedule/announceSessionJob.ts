@@ -1,8 +1,7 @@
 import { formatDayAndTime } from '../../gymTime.ts';
 import { enqueueJobs, type Job } from '../../jobs/job.ts';
 import { getGymSettings } from '../gym/gymQueries.ts';
-import type { NotificationContent } from '../notifications/createNotifications.ts';
-import { notifyUserBatch } from '../notifications/notifyUserBatch.ts';
+import { notifyUserBatch, type BroadcastNotification } from '../notifications/notifyUserBatch.ts';
 
 /** Sends every member one `new-class` notification about a session, or about the series that it starts. */
 export const announceSessionJob: Job<{ sessionId: string; afterUserId?: string }> = {
@@ -22,7 +21,7 @@ export const announceSessionJob: Job<{ sessionId: string; afterUserId?: string }
     }
 
     const start = formatDayAndTime(session.startsAt, (await getGymSettings(database)).timeZone);
-    const notification: NotificationContent = {
+    const notification: BroadcastNotification = {
       senderId: session.trainerId,
       workflow: 'new-class',
       title: `New class: ${session.name}`,

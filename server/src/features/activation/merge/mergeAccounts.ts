@@ -5,6 +5,7 @@ import type { DB } from '../../../database/schema.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import type { GymContext } from '../../gym/gymQueries.ts';
 import { deleteImages } from '../../media/deleteImages.ts';
+import { assertNoWorkConflict } from './assertNoWorkConflict.ts';
 import { mergeConversations } from './mergeConversations.ts';
 import { mergeMemberships } from './mergeMemberships.ts';
 import { reassignRows } from './reassignRows.ts';
@@ -41,6 +42,7 @@ export async function mergeAccounts(
   gym: GymContext,
 ): Promise<void> {
   const pair = { sourceId: source.id, targetId: target.id };
+  await assertNoWorkConflict(transaction, pair);
   await resolveBookingConflicts(transaction, pair, gym.now);
   await resolveAppointmentConflicts(transaction, pair);
   await mergeMemberships(transaction, pair, gym.today);
