@@ -10,6 +10,7 @@ import { routeContext } from '@gym/mobile/src/routeContext';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import { createFakes } from './createFakes';
@@ -22,6 +23,8 @@ declare global {
   /** Set by the screenshot and preview tests before the page loads. */
   var previewOptions: { apiUrl: string; controlValues: Record<string, string>; fontScale: number } | undefined;
   var devControls: DevControls;
+  /** Lets the preview tests navigate without loading the page again. */
+  var devRouter: typeof router;
 }
 
 const MAX_PHONE_WIDTH = 500;
@@ -32,6 +35,7 @@ const apiUrl = globalThis.previewOptions?.apiUrl ?? `http://${hostName}:${proces
 
 const controls = createDevControls(globalThis.previewOptions?.controlValues);
 globalThis.devControls = controls;
+globalThis.devRouter = router;
 const { fakes, OverlayHost } = createFakes(apiUrl, controls);
 
 const dependencies: AppDependencies = isBrowser
@@ -47,8 +51,14 @@ const dependencies: AppDependencies = isBrowser
     };
 
 if (isBrowser) {
-  // A phone draws no focus ring around a text input.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+  // A phone draws no focus ring around a text input, and does not give an active switch react-native-web's teal thumb.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style>
+      input, textarea { outline: none; }
+      div:has(+ input[role='switch']:checked) { background-color: white !important; }
+    </style>`,
+  );
 }
 
 if (globalThis.previewOptions) {

@@ -80,7 +80,7 @@ function Header({ options, back }: NativeStackHeaderProps): ReactNode {
 function SheetFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.scrim}>
-      <Pressable aria-label="Dismiss" onPress={() => router.back()} style={styles.dismissArea} />
+      <Pressable role="button" aria-label="Dismiss" onPress={() => router.back()} style={styles.dismissArea} />
       <View role="dialog" style={styles.sheet}>
         {children}
       </View>

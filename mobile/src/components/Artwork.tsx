@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp } from 'react-native';
 import { Poster } from '../ui/Poster';
 import { radii } from '../ui/tokens';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { RemoteImage } from './RemoteImage';
 
 /** A class type or a shop item. */
@@ -29,6 +30,10 @@ export function Artwork({ subject, size = 'large', style }: ArtworkProps): React
   );
 }
 
+/** Decorates a row. With large text it is omitted, because the row's text needs the width. */
 export function Thumbnail({ subject, size = 60 }: { subject: Illustrated; size?: number }): ReactNode {
+  if (useIsLargeText()) {
+    return null;
+  }
   return <Artwork subject={subject} size="small" style={{ width: size, height: size, borderRadius: radii.field }} />;
 }

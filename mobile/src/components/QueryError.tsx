@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toApiError, type ApiErrorCode } from '../api/apiError';
 import { getErrorMessage } from '../api/getErrorMessage';
@@ -8,12 +9,20 @@ const TITLES: Partial<Record<ApiErrorCode, string>> = { offline: 'No connection'
 
 /** Stands in for content that could not be loaded. */
 export function QueryError({ query }: { query: QueryState }): ReactNode {
+  const { code } = toApiError(query.error);
+  // Retrying cannot bring back something that was deleted or hidden.
+  const isUnrecoverable = code === 'not_found' && router.canGoBack();
+
   return (
     <EmptyState
       artworkName="class-generic"
-      title={TITLES[toApiError(query.error).code] ?? 'Could not load'}
+      title={TITLES[code] ?? 'Could not load'}
       message={getErrorMessage(query.error)}
-      action={{ title: 'Try again', onPress: query.refetch, isPending: query.isFetching }}
+      action={
+        isUnrecoverable
+          ? { title: 'Go back', onPress: () => router.back() }
+          : { title: 'Try again', onPress: query.refetch, isPending: query.isFetching }
+      }
     />
   );
 }

@@ -6,6 +6,9 @@ import { useTheme, type ColorName } from './theme';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
+// A button's title stays on one line at this scale, so that a footer leaves room for the content above it.
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { fill: 'text', content: 'background' },
   secondary: { fill: 'surfaceElevated', content: 'text' },
@@ -62,7 +65,13 @@ export function Button({
       {/* Stays laid out while pending, so that the button keeps its width. */}
       <View style={[styles.content, isPending && styles.hidden]}>
         {Icon && <Icon size={isLarge ? 20 : 16} color={colors[content]} />}
-        <Text variant={isLarge ? 'name' : 'detailStrong'} color={content} align="center" style={styles.title}>
+        <Text
+          variant={isLarge ? 'name' : 'detailStrong'}
+          color={content}
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       </View>

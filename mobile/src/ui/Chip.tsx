@@ -28,7 +28,7 @@ export function Chip({ title, label = title, isSelected, onPress, role, trailing
   return (
     <Touchable label={label} role={role} aria-selected={isSelected} onPress={handlePress} style={styles.touchTarget}>
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
-        <Text variant="detailStrong" color={contentColor}>
+        <Text variant="detailStrong" color={contentColor} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {Icon && <Icon size={16} color={colors[contentColor]} />}

@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { useTheme, type ColorName } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+import { useIsLargeText } from './useIsLargeText';
 
 const TONES = {
   info: { fill: 'surface', iconColor: 'textSecondary', icon: Info },
@@ -27,9 +28,16 @@ export interface NoticeProps {
 export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const Icon = icon ?? TONES[tone].icon;
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[TONES[tone].fill] }, action && styles.noticeWithAction]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[TONES[tone].fill] },
+        action && !isLargeText && styles.noticeWithAction,
+      ]}
+    >
       <Icon size={18} color={colors[TONES[tone].iconColor]} />
       <View accessible role={tone === 'info' ? undefined : 'alert'} aria-live="polite" style={styles.text}>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
@@ -37,7 +45,14 @@ export function Notice({ tone = 'info', icon, title, message, action }: NoticePr
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="ghost" size="small" style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          variant={isLargeText ? 'secondary' : 'ghost'}
+          size="small"
+          style={isLargeText ? styles.stackedAction : styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -46,7 +61,8 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
     borderRadius: radii.field,
@@ -54,4 +70,5 @@ const styles = StyleSheet.create({
   noticeWithAction: { paddingRight: 0 },
   text: { flex: 1, paddingVertical: spacing.md },
   action: { maxWidth: '45%' },
+  stackedAction: { width: '100%', marginBottom: spacing.md },
 });

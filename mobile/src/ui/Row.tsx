@@ -8,6 +8,7 @@ import { Text } from './Text';
 import { useTheme, type ColorName } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RowProps {
   title: string;
@@ -35,6 +36,13 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
+  const valueText = value ? (
+    <Text variant="detail" color={valueColor} style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
 
   const content = (
     <>
@@ -49,26 +57,23 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="detail" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {onPress && !trailing && <ChevronRight size={18} color={colors.textSecondary} />}
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {onPress ? (
-        <Touchable label={[title, subtitle, value].filter(Boolean).join(', ')} onPress={onPress} style={styles.content}>
+        <Touchable label={[title, subtitle, value].filter(Boolean).join(', ')} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {trailing}
+      {isLargeText && trailing ? <View style={styles.wrappingTrailing}>{trailing}</View> : trailing}
     </View>
   );
 }
@@ -99,7 +104,17 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 50, paddingVertical: 10 },
+  // With large text, a trailing element wider than a switch moves to a line of its own.
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
+  wideContent: { minWidth: '72%' },
+  wrappingTrailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+  },
   text: { flex: 1 },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
   group: { paddingVertical: 0 },
 });

@@ -39,7 +39,14 @@ export function Section({ title, detail, onPressDetail, children }: SectionProps
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center', alignItems: 'flex-end' },
 });

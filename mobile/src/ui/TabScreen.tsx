@@ -20,7 +20,16 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top + spacing.md }]}>
       <View style={styles.header}>
-        <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+        {/* At 40 points the title already exceeds body text at 200%, and it shares its line with the actions. */}
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          allowFontScaling={false}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -20,7 +20,7 @@ export function Tag({ title, tone = 'neutral' }: { title: string; tone?: TagTone
 
   return (
     <View style={[styles.tag, { backgroundColor: colors[TONES[tone].fill] }]}>
-      <Text variant="detailStrong" color={TONES[tone].content}>
+      <Text variant="detailStrong" color={TONES[tone].content} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
     </View>

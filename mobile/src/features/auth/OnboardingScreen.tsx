@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useCompleteOnboardingMutation } from '../../api/authApi';
 import { useGetGymQuery } from '../../api/gymApi';
@@ -14,10 +15,12 @@ import { signOut } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { SwitchField } from '../../ui/form/SwitchField';
+import { Poster } from '../../ui/Poster';
 import { Row, RowGroup } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/tokens';
 
 const formSchema = personalDataSchema.extend({
   isProfilePublic: z.boolean(),
@@ -51,9 +54,17 @@ function OnboardingForm({ user }: { user: CurrentUser }): ReactNode {
       headerRight={<Button title="Sign out" variant="ghost" size="small" onPress={() => dispatch(signOut())} />}
     >
       <ScrollBody>
-        <Text variant="title" role="heading">
-          About you
-        </Text>
+        <View style={styles.header}>
+          <View style={styles.heading}>
+            <Text variant="label" color="success">
+              {gymQuery.data ? `Welcome to ${gymQuery.data.name}` : 'Welcome'}
+            </Text>
+            <Text variant="title" role="heading">
+              About you
+            </Text>
+          </View>
+          <Poster name="shop-membership" style={styles.poster} />
+        </View>
         <RowGroup>
           <Row
             icon={KeyRound}
@@ -83,3 +94,9 @@ export function OnboardingScreen(): ReactNode {
   // An activation code switches the user, and the form starts again from that record.
   return <OnboardingForm key={user.id} user={user} />;
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
+  heading: { flex: 1, gap: spacing.xs },
+  poster: { width: 84, height: 64, borderRadius: radii.field, transform: [{ rotate: '-6deg' }] },
+});

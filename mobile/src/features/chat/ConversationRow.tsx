@@ -60,7 +60,7 @@ export function ConversationRow({
             {name}
           </Text>
           {lastMessage && (
-            <Text variant="detail" color="textSecondary">
+            <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
               {formatAge(lastMessage.sentAt, now)}
             </Text>
           )}

@@ -5,11 +5,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UploadProgress } from '../../components/UploadProgress';
-import { IconButton } from '../../ui/IconButton';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import type { PhotoDrafts } from './usePhotoDrafts';
 
@@ -25,13 +24,11 @@ export function PhotoDraftGrid({ drafts, isLocked }: { drafts: PhotoDrafts; isLo
           {status === 'uploading' && <UploadProgress progress={progress} />}
           {status === 'failed' && <Tag title="Not sent" tone="danger" />}
           {!isLocked && (
-            <IconButton
-              icon={X}
-              label={`Remove photo ${index + 1}`}
-              variant="ink"
-              onPress={() => removePhoto(id)}
-              style={styles.remove}
-            />
+            <Touchable label={`Remove photo ${index + 1}`} onPress={() => removePhoto(id)} style={styles.remove}>
+              <View style={[styles.removeIcon, { backgroundColor: colors.ink }]}>
+                <X size={16} color={colors.onInk} />
+              </View>
+            </Touchable>
           )}
         </View>
       ))}
@@ -43,7 +40,7 @@ export function PhotoDraftGrid({ drafts, isLocked }: { drafts: PhotoDrafts; isLo
           style={[styles.tile, styles.add, { backgroundColor: colors.surface }]}
         >
           <ImagePlus size={24} color={colors.text} />
-          <Text variant="detailStrong" align="center">
+          <Text variant="detailStrong" align="center" maxFontSizeMultiplier={1.3}>
             Add photos
           </Text>
         </Touchable>
@@ -57,5 +54,14 @@ const styles = StyleSheet.create({
   tile: { width: '31.2%', aspectRatio: 1, borderRadius: radii.field, overflow: 'hidden', alignItems: 'center' },
   photo: { justifyContent: 'flex-end', paddingBottom: spacing.xs },
   add: { justifyContent: 'center', gap: spacing.xs },
-  remove: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    padding: 6,
+  },
+  removeIcon: { padding: spacing.xs, borderRadius: radii.full },
 });

@@ -17,12 +17,14 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const CARD_HEIGHT = 240;
 
 function BookedClassCard({ session }: { session: Session }): ReactNode {
   const { colors } = useTheme();
   const { now, today } = useGymNow();
+  const isLargeText = useIsLargeText();
   const minutesUntilStart = differenceInMinutes(new Date(session.startsAt), now, { roundingMethod: 'ceil' });
   const countdown =
     minutesUntilStart > 0
@@ -36,24 +38,24 @@ function BookedClassCard({ session }: { session: Session }): ReactNode {
       onPress={() => router.push(`/sessions/${session.id}`)}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
-      <Artwork subject={session.classType} style={styles.artwork} />
+      <Artwork subject={session.classType} style={isLargeText ? styles.shortArtwork : styles.artwork} />
       <View style={styles.tag}>
         <Tag title="Next class" tone="ink" />
       </View>
       <View style={styles.caption}>
-        <View style={styles.captionText}>
-          <Text variant="section">{session.classType.name}</Text>
-          <Text variant="detail" color="textSecondary">
+        <View style={isLargeText ? styles.fullWidth : styles.captionText}>
+          <Text variant="section" numberOfLines={2}>
+            {session.classType.name}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
         </View>
-        <View>
-          <Text variant="label" color="textSecondary" align="right">
+        <View style={!isLargeText && styles.countdown}>
+          <Text variant="label" color="textSecondary">
             {countdown.label}
           </Text>
-          <Text variant="figure" align="right">
-            {countdown.value}
-          </Text>
+          <Text variant="figure">{countdown.value}</Text>
         </View>
       </View>
     </Touchable>
@@ -108,6 +110,9 @@ export function NextClassCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero, overflow: 'hidden' },
   artwork: { height: 168 },
+  shortArtwork: { height: 96 },
+  fullWidth: { width: '100%' },
+  countdown: { alignItems: 'flex-end' },
   tag: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: {
     flexDirection: 'row',

@@ -12,6 +12,7 @@ import { Row, RowGroup } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { UnblockButton } from './UnblockButton';
 
 function ProfileCount({ count, title, onPress }: { count: number; title: string; onPress?: () => void }): ReactNode {
@@ -45,10 +46,11 @@ function describeProfile({ isFormerMember, isEmployee, isPrivate }: Profile): st
 
 export function ProfileHeader({ profile, isOwnProfile }: { profile: Profile; isOwnProfile: boolean }): ReactNode {
   const { id, isContentVisible, isBlocked, isFormerMember, followRequestCount } = profile;
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isLargeText && styles.stackedIdentity]}>
         <Avatar person={profile} size={88} />
         <View style={styles.name}>
           <Text variant="label" color="textSecondary">
@@ -103,7 +105,8 @@ export function ProfileHeader({ profile, isOwnProfile }: { profile: Profile; isO
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingVertical: spacing.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingBottom: spacing.xs },
-  name: { flex: 1, gap: spacing.xs },
+  stackedIdentity: { flexDirection: 'column', alignItems: 'flex-start' },
+  name: { flexShrink: 1, gap: spacing.xs },
   counts: { flexDirection: 'row', padding: 0 },
   count: { flex: 1, alignItems: 'center', paddingVertical: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

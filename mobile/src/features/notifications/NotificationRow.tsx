@@ -55,7 +55,7 @@ export function NotificationRow({
           {body}
         </Text>
       </View>
-      <Text variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {age}
       </Text>
     </Touchable>

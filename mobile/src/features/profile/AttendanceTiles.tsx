@@ -11,7 +11,7 @@ function Tile({ count, label }: { count: number | undefined; label: string }): R
       <Text variant="headline" color={count === undefined ? 'textSecondary' : 'text'}>
         {count ?? '–'}
       </Text>
-      <Text variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Card>

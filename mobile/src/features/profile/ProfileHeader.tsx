@@ -23,10 +23,10 @@ export function ProfileHeader({ user }: { user: CurrentUser }): ReactNode {
       <Touchable label={`${name}, ${detail}`} onPress={() => router.push(`/members/${user.id}`)} style={styles.person}>
         <Avatar person={user} size={56} />
         <View style={styles.text}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={2} allowFontScaling={false}>
             {name}
           </Text>
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {detail}
           </Text>
         </View>

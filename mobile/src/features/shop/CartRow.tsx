@@ -9,16 +9,18 @@ import { useAppDispatch } from '../../store/hooks';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useIsCompact } from '../../ui/useIsCompact';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import type { CartItem } from './useCart';
 
 export function CartRow({ item: { line, plan, unitCents, problem } }: { item: CartItem }): ReactNode {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
       {!isCompact && <Thumbnail subject={line} size={72} />}
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.fullWidthText : styles.text}>
         <Text variant="bodyStrong">{line.name}</Text>
         <Text variant="detail" color={problem ? 'danger' : 'textSecondary'}>
           {problem ?? (plan && describePlan(plan))}
@@ -36,6 +38,7 @@ export function CartRow({ item: { line, plan, unitCents, problem } }: { item: Ca
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
+  fullWidthText: { width: '100%' },
 });

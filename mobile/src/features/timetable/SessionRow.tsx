@@ -9,21 +9,23 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsCompact } from '../../ui/useIsCompact';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { SessionAction } from './SessionAction';
 
 export function SessionRow({ session }: { session: Session }): ReactNode {
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const { classType, trainer, roomName } = session;
   const startTime = formatClockTime(session.startsAt);
   const spots = describeSpots(session);
   const isCancelled = session.availability === 'cancelled';
 
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       <Touchable
         label={`${classType.name} at ${startTime}, ${trainer.firstName}, ${roomName}, ${isCancelled ? 'cancelled' : spots.text}`}
         onPress={() => router.push(`/sessions/${session.id}`)}
-        style={styles.summary}
+        style={[styles.summary, isLargeText ? styles.stackedSummary : styles.text]}
       >
         <View style={styles.time}>
           <Text variant="figure">{startTime}</Text>
@@ -33,10 +35,10 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
         </View>
         {!isCompact && <Thumbnail subject={classType} />}
         <View style={styles.text}>
-          <Text variant="name" style={isCancelled && styles.cancelled}>
+          <Text variant="name" numberOfLines={2} style={isCancelled && styles.cancelled}>
             {classType.name}
           </Text>
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {trainer.firstName} · {roomName}
           </Text>
           {!isCancelled && (
@@ -46,7 +48,7 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
           )}
         </View>
       </Touchable>
-      <View style={styles.action}>
+      <View style={isLargeText ? styles.stackedAction : styles.action}>
         <SessionAction session={session} />
       </View>
     </View>
@@ -55,9 +57,11 @@ export function SessionRow({ session }: { session: Session }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
   time: { minWidth: 50 },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
   action: { maxWidth: '38%' },
+  stackedSummary: { alignItems: 'flex-start', paddingBottom: spacing.sm },
+  stackedAction: { paddingBottom: spacing.md },
 });

@@ -3,7 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../dependencies';
+import { Button } from '../Button';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 
@@ -14,6 +16,8 @@ interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string) => void;
   /** Where the picker starts while `value` is empty. */
   initialValue: string;
+  /** Lets an optional field be emptied again. */
+  isClearable?: boolean;
 }
 
 export function DateTimeField({
@@ -24,10 +28,16 @@ export function DateTimeField({
   value,
   onChange,
   initialValue,
+  isClearable = false,
 }: DateTimeFieldProps): ReactNode {
   const { DateTimePicker } = useDependencies();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = mode === 'date' && value ? format(parseISO(value), 'd MMM yyyy') : value;
+
+  function clearValue(): void {
+    setIsOpen(false);
+    onChange('');
+  }
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -48,6 +58,20 @@ export function DateTimeField({
           onClose={() => setIsOpen(false)}
         />
       )}
+      {isClearable && value !== '' && (
+        <Button
+          title="Clear"
+          label={`Clear ${label}`}
+          variant="outline"
+          size="small"
+          onPress={clearValue}
+          style={styles.clearButton}
+        />
+      )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { alignSelf: 'flex-start' },
+});
