@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one sees the entries that the plugins below add.
     './plugins/withUncappedLocation.js',
+    './plugins/withLaunchQuickAction.js',
     'expo-router',
     'expo-apple-authentication',
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: INK }],
@@ -57,6 +58,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Employees: check that you are at the gym when you clock in.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

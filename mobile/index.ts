@@ -4,15 +4,12 @@ import { registerRootComponent } from 'expo';
 import { nativeApplicationVersion } from 'expo-application';
 import * as Location from 'expo-location';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
-import { createAppleIdentityProvider } from './src/adapters/appleIdentityProvider';
 import { createBlePlxClient } from './src/adapters/blePlxClient';
 import { createCropImagePicker } from './src/adapters/cropImagePicker';
 import { createExpoLocationProvider } from './src/adapters/expoLocationProvider';
 import { expoPushClient } from './src/adapters/expoPushClient';
 import { fileSystemUploader } from './src/adapters/fileSystemUploader';
-import { createGoogleIdentityProvider } from './src/adapters/googleIdentityProvider';
 import { nativeChrome } from './src/adapters/nativeChrome';
 import { createNetInfoMonitor } from './src/adapters/netInfoMonitor';
 import { secureStorage } from './src/adapters/secureStorage';
@@ -22,6 +19,7 @@ import { SystemDateTimePicker } from './src/adapters/SystemDateTimePicker';
 import { systemDialogs } from './src/adapters/systemDialogs';
 import { systemDocumentPicker } from './src/adapters/systemDocumentPicker';
 import { systemFileSharer } from './src/adapters/systemFileSharer';
+import { createSystemIdentityProvider } from './src/adapters/systemIdentityProvider';
 import { systemQuickActions } from './src/adapters/systemQuickActions';
 import { App } from './src/App';
 import type { AppDependencies } from './src/dependencies';
@@ -40,12 +38,10 @@ const dependencies: AppDependencies = {
   storage: AsyncStorage,
   secureStorage,
   network: createNetInfoMonitor(),
-  identityProvider:
-    Platform.OS === 'ios'
-      ? createAppleIdentityProvider(secureStorage)
-      : createGoogleIdentityProvider(
-          requireSetting('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
-        ),
+  identityProvider: createSystemIdentityProvider({
+    secureStorage,
+    googleWebClientId: requireSetting('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
+  }),
   navigationChrome: nativeChrome,
   dialogs: systemDialogs,
   DateTimePicker: SystemDateTimePicker,

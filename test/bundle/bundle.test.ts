@@ -53,6 +53,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     ).toEqual([]);
   });
 
+  test("holds Google's sign-in library only on Android, where it is linked", async () => {
+    const hasLibrary = (await getSourcePaths()).some((source) => source.includes('node_modules/react-native-nitro-'));
+
+    expect(hasLibrary).toBe(platform === 'android');
+  });
+
   test('is at most 7 MB', async () => {
     const { size } = await stat((await findSourceMap()).replace(/\.map$/, ''));
 

@@ -1,12 +1,25 @@
 import { createFakePushClient } from '@gym/dev/mobile/fakePushClient';
 import { createDevControls } from '@gym/dev/mobile/devControl';
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { press, renderApp } from './support/renderApp';
 import { server } from './support/serverProcess';
 
 function createPushClient(overrides) {
   return { ...createFakePushClient({ controls: createDevControls() }), ...overrides };
+}
+
+/** Renders the app at `initialPath`, and resolves to the function that taps a push about `path`. */
+async function renderWithPushTaps(member, initialPath) {
+  await server.createNotification(member);
+  const [{ id }] = await server.getNotifications(member);
+  let deliverTap;
+  const subscribeToTaps = (onTap) => {
+    deliverTap = onTap;
+    return () => {};
+  };
+  await renderApp(member, { path: initialPath, overrides: { pushClient: createPushClient({ subscribeToTaps }) } });
+  return (path) => act(() => deliverTap({ notificationId: id, userId: member.id, path }));
 }
 
 test('permission is asked after the first booking, and granting it registers the device', async () => {
@@ -37,6 +50,29 @@ test('the push that launches the app opens its screen', async () => {
   await renderApp(member, { overrides: { pushClient: createPushClient({ subscribeToTaps }) } });
 
   expect(await screen.findByText('Slow, strong vinyasa.')).toBeOnTheScreen();
+});
+
+test('a push about a tab closes the pushed screen instead of stacking a second tab bar on it', async () => {
+  const tapPush = await renderWithPushTaps(await server.createMember(), '/chats/reception');
+  await screen.findByLabelText('Message');
+
+  await tapPush('/profile');
+
+  await screen.findByRole('button', { name: /^Credit history/ });
+  expect(screen.getAllByText('Hi, Marta', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('a push closes the options sheet before it opens its screen', async () => {
+  const member = await server.createCommunityMember();
+  const post = await server.createPost(member);
+  const tapPush = await renderWithPushTaps(member, `/posts/${post.id}`);
+  await press(/^Options for the post/);
+  await screen.findByText('Delete post');
+
+  await tapPush('/chats/reception');
+
+  await screen.findByLabelText('Message');
+  expect(screen.queryByText('Delete post', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a message shows a banner unless its chat is open', async () => {

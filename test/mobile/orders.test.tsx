@@ -1,6 +1,8 @@
 import { createStripeCardInput } from '@gym/mobile/src/adapters/stripeCardInput';
-import { describe, expect, test } from '@jest/globals';
+import { redirectSystemPath } from '@gym/mobile/src/app/+native-intent';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { fillField, press, renderApp } from './support/renderApp';
 import { server } from './support/serverProcess';
 import { openCheckoutWith, payWithTestCard } from './support/shopActions';
@@ -65,6 +67,29 @@ describe('Stripe card input', () => {
     const cardInput = createCardInput({ createPaymentMethod: async () => ({ error: { code: 'Failed' } }) });
 
     expect(await cardInput.createPaymentMethodToken()).toBeNull();
+  });
+
+  test('hands the link that returns from a challenge to Stripe', async () => {
+    const handleURLCallback = jest.fn();
+    const cardInput = createCardInput({
+      handleURLCallback,
+      async handleNextAction(_secret, returnUrl) {
+        const [, onUrl] = Linking.addEventListener.mock.lastCall;
+        onUrl({ url: `${returnUrl}?payment_intent=pi_1` });
+        return {};
+      },
+    });
+
+    await cardInput.authenticatePayment('pi_1_secret');
+
+    expect(handleURLCallback).toHaveBeenCalledWith('gym://payment-return?payment_intent=pi_1');
+  });
+
+  test.each([
+    ['gym://payment-return?payment_intent=pi_1', null],
+    ['gym://door', 'gym://door'],
+  ])('routes the link %s to %s', (path, expectedPath) => {
+    expect(redirectSystemPath({ path })).toBe(expectedPath);
   });
 
   test('reports a dismissed challenge as not authenticated', async () => {

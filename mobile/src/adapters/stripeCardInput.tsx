@@ -1,12 +1,17 @@
+import { PAYMENT_RETURN_URL } from '@gym/contract/orders';
 import type * as StripeSdk from '@stripe/stripe-react-native';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import type { CardFieldProps, CardInput } from '../ports/CardInput';
 import { useTheme } from '../ui/theme';
 import { radii, typography } from '../ui/tokens';
 
 const FIELD_HEIGHT = 52;
 
-type Stripe = Pick<typeof StripeSdk, 'CardField' | 'initStripe' | 'createPaymentMethod' | 'handleNextAction'>;
+type Stripe = Pick<
+  typeof StripeSdk,
+  'CardField' | 'initStripe' | 'createPaymentMethod' | 'handleNextAction' | 'handleURLCallback'
+>;
 
 /** Stripe's functions resolve with `{ error }` instead of rejecting. */
 export function createStripeCardInput(stripe: Stripe, publishableKey: string): CardInput {
@@ -52,7 +57,10 @@ export function createStripeCardInput(stripe: Stripe, publishableKey: string): C
     },
 
     async authenticatePayment(authenticationSecret) {
-      const { error } = await stripe.handleNextAction(authenticationSecret);
+      // On iOS a challenge that falls back to a web page stays open until Stripe is told of the return link.
+      const subscription = Linking.addEventListener('url', ({ url }) => void stripe.handleURLCallback(url));
+      const { error } = await stripe.handleNextAction(authenticationSecret, PAYMENT_RETURN_URL);
+      subscription.remove();
       return !error;
     },
   };

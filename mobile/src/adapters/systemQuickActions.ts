@@ -19,9 +19,7 @@ export const systemQuickActions: QuickActions = {
       onSelect();
     }
 
-    return () => {
-      subscription.remove();
-      void setItems([]);
-    };
+    // The item stays, because Android also unmounts the app when it destroys its activity.
+    return () => subscription.remove();
   },
 };

@@ -11,6 +11,7 @@ import { RootProviders } from '../navigation/RootProviders';
 import { useStackOptions } from '../navigation/useStackOptions';
 import { useAppSelector } from '../store/hooks';
 import { useRefetchTriggers } from '../store/useRefetchTriggers';
+import { useTheme } from '../ui/theme';
 
 export { ErrorScreen as ErrorBoundary } from '../features/monitoring/ErrorScreen';
 
@@ -32,6 +33,7 @@ function getEntryRoute(user: CurrentUser | null, isUpdateRequired: boolean): Ent
 
 export default function RootLayout(): ReactNode {
   const { sheetOptions, SheetFrame } = useDependencies().navigationChrome;
+  const { colors } = useTheme();
   const stackOptions = useStackOptions();
   const user = useAppSelector((state) => state.auth.user);
   const entryRoute = getEntryRoute(user, useIsUpdateRequired());
@@ -72,7 +74,10 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="delete-account" />
         </Stack.Protected>
         <Stack.Screen name="terms" />
-        <Stack.Screen name="options" options={{ headerShown: false, ...sheetOptions }} />
+        <Stack.Screen
+          name="options"
+          options={{ headerShown: false, contentStyle: { backgroundColor: colors.surface }, ...sheetOptions }}
+        />
       </Stack>
     </RootProviders>
   );

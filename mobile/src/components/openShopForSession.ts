@@ -6,10 +6,8 @@ import { router } from 'expo-router';
 export function openShopForSession(session: Session, { status, hasUnlimitedClasses }: MembershipSummary): void {
   const isPackSuitable =
     status === 'frozen' || (!hasUnlimitedClasses && (status === 'active' || status === 'expiring'));
-  const href = { pathname: '/shop', params: { tab: isPackSuitable ? 'packs' : 'memberships', sessionId: session.id } };
-  if (router.canDismiss()) {
-    router.dismissTo(href);
-  } else {
-    router.navigate(href);
-  }
+  router.dismissTo({
+    pathname: '/shop',
+    params: { tab: isPackSuitable ? 'packs' : 'memberships', sessionId: session.id },
+  });
 }

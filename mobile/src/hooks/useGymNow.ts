@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useAppSelector } from '../store/hooks';
 
 interface GymNow {
@@ -15,8 +16,14 @@ export function useGymNow(intervalMs = 30_000): GymNow {
   const [phoneTimeMs, setPhoneTimeMs] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setPhoneTimeMs(Date.now()), intervalMs);
-    return () => clearInterval(timer);
+    const updateTime = (): void => setPhoneTimeMs(Date.now());
+    const timer = setInterval(updateTime, intervalMs);
+    // Timers stop while the phone sleeps, so the first frames after it would show the time before it.
+    const subscription = AppState.addEventListener('change', updateTime);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [intervalMs]);
 
   const nowMs = phoneTimeMs + skewMs;

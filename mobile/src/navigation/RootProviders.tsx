@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -25,7 +24,6 @@ export function RootProviders({ children }: { children: ReactNode }): ReactNode 
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
-            <StatusBar style="auto" />
             <OptionSheetProvider>
               <ToastProvider>{children}</ToastProvider>
             </OptionSheetProvider>

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from './tokens';
 import { useRefreshControl } from './useRefreshControl';
 
-// Keeps the focused field and its error text clear of a Footer above the keyboard.
-const KEYBOARD_CLEARANCE = 128;
+// Keeps the focused field and its error text clear of a Footer above the keyboard, also one that shows a Notice.
+const KEYBOARD_CLEARANCE = 192;
 
 /** Scrolling content inside the gutter, with a gap between its children. */
 export function ScrollBody({ onRefresh, children }: { onRefresh?: () => unknown; children: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, useContext, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface Option<Value extends string> {
   value: Value;
@@ -48,6 +49,7 @@ export function useChooseOption(): <Value extends string>(list: OptionList<Value
         ...list,
         onClose: (chosenValue) => resolve(list.options.find((option) => option.value === chosenValue)?.value ?? null),
       });
+      Keyboard.dismiss();
       router.push('/options');
     });
 }

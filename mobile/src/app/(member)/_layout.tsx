@@ -15,7 +15,7 @@ const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   '(tabs)': { headerShown: false },
   'sessions/[id]': { headerShown: false },
   door: { headerShown: false, animation: 'fade_from_bottom' },
-  'image-viewer': { headerShown: false, animation: 'fade' },
+  'image-viewer': { headerShown: false, animation: 'fade', statusBarStyle: 'light' },
 };
 
 export default function MemberLayout(): ReactNode {

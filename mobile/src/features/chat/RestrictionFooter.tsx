@@ -22,7 +22,7 @@ export function RestrictionFooter({
         <Button title="View profile" onPress={() => router.push(`/members/${peerId}`)} />
       )}
       {restriction === 'community_access_required' && (
-        <Button title="Get a plan" onPress={() => router.navigate('/shop')} />
+        <Button title="Get a plan" onPress={() => router.dismissTo('/shop')} />
       )}
       {restriction === 'posting_suspended' && (
         <Button title="Write to reception" onPress={() => router.push('/chats/reception')} />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { DarkStatusBar } from '../../ui/DarkStatusBar';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -56,7 +56,7 @@ export function DoorScreen(): ReactNode {
       ]}
     >
       {isOpened && <AccentFlood />}
-      {isOpened && <StatusBar style="dark" />}
+      <DarkStatusBar isEnabled={isOpened} />
       <IconButton
         icon={X}
         label="Close"

@@ -71,7 +71,7 @@ export function NotificationsScreen(): ReactNode {
                 artworkName="class-generic"
                 title="No notifications"
                 message="Class reminders, timetable changes and messages arrive here."
-                action={{ title: 'See the timetable', onPress: () => router.navigate('/timetable') }}
+                action={{ title: 'See the timetable', onPress: () => router.dismissTo('/timetable') }}
               />
             }
             onRefresh={query.refetch}

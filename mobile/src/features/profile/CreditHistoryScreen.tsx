@@ -16,7 +16,7 @@ import { spacing } from '../../ui/tokens';
 import { describeCreditExpiry } from './describeCreditExpiry';
 
 function openClassPacks(): void {
-  router.navigate('/shop?tab=packs');
+  router.dismissTo('/shop?tab=packs');
 }
 
 function CreditBalance(): ReactNode {

@@ -1,11 +1,11 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timetableApi, useGetSessionQuery } from '../../api/timetableApi';
 import { QueryError } from '../../components/QueryError';
+import { DarkStatusBar } from '../../ui/DarkStatusBar';
 import { IconButton } from '../../ui/IconButton';
 import { SkeletonBlock, SkeletonRows } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
@@ -29,7 +29,6 @@ function SessionSkeleton(): ReactNode {
 export function SessionDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const query = useGetSessionQuery(id);
   // The timetable's copy shows at once, and offline.
   const timetable = timetableApi.endpoints.getTimetable.useQueryState().data;
@@ -37,7 +36,7 @@ export function SessionDetailScreen(): ReactNode {
 
   return (
     <View style={styles.screen}>
-      {session && isFocused && <StatusBar style="dark" />}
+      <DarkStatusBar isEnabled={session !== undefined} />
       {session && <SessionContent session={session} query={query} />}
       {!session && !query.error && <SessionSkeleton />}
       {!session && query.error && (
