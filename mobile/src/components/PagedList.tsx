@@ -11,25 +11,20 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   empty: ReactElement;
   skeleton?: ReactNode;
+  header?: ReactElement;
+  estimatedItemSize?: number;
 }
 
 /** Every loaded page of `query` as one list, which loads the next page at its end. */
 export function PagedList<Item extends { id: string }>({
   query,
-  renderItem,
-  empty,
   skeleton = <SkeletonRows />,
+  ...listProps
 }: PagedListProps<Item>): ReactNode {
   return (
     <QueryView query={query} skeleton={skeleton}>
       {({ pages }) => (
-        <List
-          items={pages.flatMap((page) => page.items)}
-          renderItem={renderItem}
-          empty={empty}
-          onRefresh={query.refetch}
-          paging={query}
-        />
+        <List {...listProps} items={pages.flatMap((page) => page.items)} onRefresh={query.refetch} paging={query} />
       )}
     </QueryView>
   );

@@ -3,11 +3,10 @@ import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useGetInboxInfiniteQuery } from '../../api/chatApi';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { ChipTabs } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { ConversationRow } from './ConversationRow';
@@ -30,23 +29,18 @@ function InboxList({ filter }: { filter: InboxFilter }): ReactNode {
   const query = useGetInboxInfiniteQuery(filter);
 
   return (
-    <QueryView query={query} skeleton={<SkeletonRows leading="avatar" />}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap((page) => page.items)}
-          renderItem={(conversation) => <ConversationRow mailbox="inbox" conversation={conversation} />}
-          empty={
-            <EmptyState
-              artworkName="class-pilates"
-              {...EMPTY_TEXTS[filter]}
-              action={{ title: 'Write to a member', onPress: openMemberSearch }}
-            />
-          }
-          onRefresh={query.refetch}
-          paging={query}
+    <PagedList
+      query={query}
+      skeleton={<SkeletonRows leading="avatar" />}
+      renderItem={(conversation) => <ConversationRow mailbox="inbox" conversation={conversation} />}
+      empty={
+        <EmptyState
+          artworkName="class-pilates"
+          {...EMPTY_TEXTS[filter]}
+          action={{ title: 'Write to a member', onPress: openMemberSearch }}
         />
-      )}
-    </QueryView>
+      }
+    />
   );
 }
 

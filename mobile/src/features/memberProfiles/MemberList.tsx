@@ -1,8 +1,7 @@
 import type { Member } from '@gym/contract/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { useGetMemberPagesInfiniteQuery, type MemberListUrl } from '../../api/profileApi';
-import { QueryView } from '../../components/QueryView';
-import { List } from '../../ui/List';
+import { PagedList } from '../../components/PagedList';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { MemberRow } from './MemberRow';
 
@@ -17,17 +16,12 @@ export function MemberList({ url, renderAction, empty }: MemberListProps): React
   const query = useGetMemberPagesInfiniteQuery(url);
 
   return (
-    <QueryView query={query} skeleton={<SkeletonRows leading="avatar" />}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap((page) => page.items)}
-          renderItem={(member) => <MemberRow member={member} action={renderAction?.(member)} />}
-          estimatedItemSize={65}
-          empty={empty}
-          onRefresh={query.refetch}
-          paging={query}
-        />
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      skeleton={<SkeletonRows leading="avatar" />}
+      renderItem={(member) => <MemberRow member={member} action={renderAction?.(member)} />}
+      estimatedItemSize={65}
+      empty={empty}
+    />
   );
 }

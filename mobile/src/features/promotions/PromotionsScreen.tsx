@@ -5,11 +5,10 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetPromotionsInfiniteQuery } from '../../api/promotionApi';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { formatCount, formatDayAndTime } from '../../format';
 import { useGymNow } from '../../hooks/useGymNow';
 import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { Row, RowGroup } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -59,24 +58,19 @@ export function PromotionsScreen(): ReactNode {
 
   return (
     <Screen title="News and promotions">
-      <QueryView query={query} skeleton={<SkeletonRows leading="none" />}>
-        {({ pages }) => (
-          <List
-            header={<ComposeLinks />}
-            items={pages.flatMap((page) => page.items)}
-            renderItem={(promotion) => <PromotionRow promotion={promotion} />}
-            empty={
-              <EmptyState
-                artworkName="shop-class-pack"
-                title="None sent yet"
-                message="Tell members about an offer with Send a promotion."
-              />
-            }
-            onRefresh={query.refetch}
-            paging={query}
+      <PagedList
+        query={query}
+        skeleton={<SkeletonRows leading="none" />}
+        header={<ComposeLinks />}
+        renderItem={(promotion) => <PromotionRow promotion={promotion} />}
+        empty={
+          <EmptyState
+            artworkName="shop-class-pack"
+            title="None sent yet"
+            message="Tell members about an offer with Send a promotion."
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }
