@@ -21,7 +21,8 @@ const postQueryApi = api.injectEndpoints({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam }) => ({ url: queryArg, params: { cursor: pageParam } }),
       responseSchema: postsPageSchema,
-      providesTags: ['posts'],
+      // A purchase invalidates `me`, and may lift the refusal of Discover.
+      providesTags: (_pages, error) => (error ? ['posts', 'me'] : ['posts']),
     }),
     getPinnedPosts: build.query<Posts, void>({
       query: () => ({ url: '/posts/pinned' }),
