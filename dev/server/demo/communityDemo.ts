@@ -214,7 +214,7 @@ async function createReportedPost(gym: DemoGym, authorIndex: number, text: strin
     await reportContent(gym.dependencies, {
       reporterId: reporter.id,
       reason: 'spam',
-      content: { targetKind: 'post', targetId: id, authorId, text },
+      getContent: async () => ({ targetKind: 'post', targetId: id, authorId, text }),
     });
   }
 }

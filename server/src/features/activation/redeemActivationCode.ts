@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError, ConflictError, ForbiddenError, UnauthenticatedError } from '../../http/errors.ts';
 import type { Actor } from '../../http/server.ts';
 import { enqueueJobs } from '../../jobs/job.ts';
+import { deleteIdentities } from '../account/deleteIdentities.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { signOutAllDevices } from '../auth/authSessions.ts';
 import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
@@ -65,7 +66,7 @@ async function removeSignIns(
   { id: userId, email }: UserRow,
 ): Promise<void> {
   await signOutAllDevices(transaction, userId);
-  await transaction.deleteFrom('identities').where('userId', '=', userId).execute();
+  await deleteIdentities(dependencies, transaction, userId);
   await createNotifications(dependencies, transaction, [
     { ...RELINK_NOTICE, userId, workflow: 'account-update', path: '/profile' },
   ]);

@@ -1,10 +1,29 @@
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../../database/database.ts';
+import type { DB } from '../../database/schema.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { lockSchedule } from '../schedule/scheduleLocks.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getAppointmentRow, publishAppointmentChange, toAppointment } from './appointmentQueries.ts';
 import { isMemberFree, isProviderFree, selectSlots } from './slotQueries.ts';
+
+/**
+ * The provider's lock serializes overlapping slots, and the share lock keeps staff from deleting the slot meanwhile.
+ * Users come first, because deleting the provider's account deletes their slots under the user's lock.
+ */
+async function lockSlot(
+  transaction: Transaction,
+  userId: string,
+  slotId: string,
+): Promise<Selectable<DB['appointmentSlots']>> {
+  const slotQuery = transaction.selectFrom('appointmentSlots').selectAll().where('id', '=', slotId);
+  const createError = (): Error => new NotFoundError('slot', slotId);
+  const { providerId } = await slotQuery.executeTakeFirstOrThrow(createError);
+  await lockActor(transaction, userId, [providerId]);
+  return slotQuery.forKeyShare().executeTakeFirstOrThrow(createError);
+}
 
 /** Gives an appointment its first time, or moves it. Repeating the request changes nothing. */
 export function scheduleAppointment(
@@ -15,17 +34,7 @@ export function scheduleAppointment(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockSchedule(transaction);
-    // The share lock keeps staff from deleting the slot meanwhile; the provider's lock serializes overlapping slots.
-    const slot = await transaction
-      .selectFrom('appointmentSlots')
-      .selectAll()
-      .where('id', '=', slotId)
-      .forKeyShare()
-      .executeTakeFirst();
-    if (!slot) {
-      throw new NotFoundError('slot', slotId);
-    }
-    await lockUsers(transaction, [userId, slot.providerId]);
+    const slot = await lockSlot(transaction, userId, slotId);
     const appointment = await getAppointmentRow(transaction, appointmentId, userId);
     if (appointment.status === 'done' || appointment.status === 'cancelled') {
       throw new ConflictError('appointment_closed', `appointment ${appointmentId} has status ${appointment.status}`);

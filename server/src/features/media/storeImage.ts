@@ -1,6 +1,7 @@
 import type { UploadedImage } from '@gym/contract/media';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError } from '../../http/errors.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { encodeImage } from './encodeImage.ts';
 import { getImageFileName } from './imageFiles.ts';
 
@@ -13,6 +14,7 @@ export async function storeImage(
 
   // The row commits only after its files are written, so a failed write leaves no image that cannot be downloaded.
   return database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, uploaderId);
     const createdImage = await transaction
       .insertInto('images')
       .values({ id, uploaderId, thumbhash, createdAt: clock.now() })

@@ -33,8 +33,11 @@ export function registerModerationRoutes(server: Server, dependencies: Dependenc
       async ({ actor, params, body }) => {
         // The report that hid an item can be retried, although the reporter no longer sees the item.
         if (!(await hasReported(database, actor.id, { targetKind, targetId: params.id }))) {
-          const content = await getContent(database, actor, params.id);
-          await reportContent(dependencies, { reporterId: actor.id, reason: body.reason, content });
+          await reportContent(dependencies, {
+            reporterId: actor.id,
+            reason: body.reason,
+            getContent: (connection) => getContent(connection, actor, params.id),
+          });
         }
       },
     );

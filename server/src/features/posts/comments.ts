@@ -14,7 +14,7 @@ import { holdIfFlagged } from '../moderation/holdIfFlagged.ts';
 import { deleteModerationCase } from '../moderation/moderationCases.ts';
 import { buildMemberJson } from '../profiles/memberQueries.ts';
 import { isCommentVisibleTo } from '../profiles/visibility.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getVisiblePostRow } from './postQueries.ts';
 
 /** Newest first, so that a new comment shows on the first page. */
@@ -53,7 +53,7 @@ export function createComment(
   comment: CreateCommentRequest & { postId: string },
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [authorId]);
+    await lockActor(transaction, authorId);
     const existingComment = await transaction
       .selectFrom('comments')
       .select('id')

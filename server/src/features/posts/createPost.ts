@@ -10,7 +10,7 @@ import { attachImages } from '../media/attachImages.ts';
 import { assertCanPost } from '../moderation/assertCanPost.ts';
 import { holdIfFlagged } from '../moderation/holdIfFlagged.ts';
 import { acknowledgeMilestone } from '../profiles/milestones.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { publishPostsChange } from './publishPostsChange.ts';
 
 async function claimAchievementCount(
@@ -43,7 +43,7 @@ export async function createPost(
   const gym = await getGymContext(database, clock);
 
   await database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [author.id]);
+    await lockActor(transaction, author.id);
     const existingPost = await transaction
       .selectFrom('posts')
       .select('id')

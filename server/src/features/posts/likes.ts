@@ -1,13 +1,17 @@
 import type { Database } from '../../database/database.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getVisiblePostRow } from './postQueries.ts';
 
-export async function likePost(database: Database, userId: string, postId: string): Promise<void> {
-  await getVisiblePostRow(database, userId, postId);
-  await database
-    .insertInto('likes')
-    .values({ postId, userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+export function likePost(database: Database, userId: string, postId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, userId);
+    await getVisiblePostRow(transaction, userId, postId);
+    await transaction
+      .insertInto('likes')
+      .values({ postId, userId })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
 }
 
 export async function unlikePost(database: Database, userId: string, postId: string): Promise<void> {

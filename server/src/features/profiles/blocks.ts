@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { BadRequestError, NotFoundError } from '../../http/errors.ts';
 import { publishUserDataChange } from '../live/publishLiveEvent.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { deleteFollow } from './follows.ts';
 
 interface Block {
@@ -19,7 +19,7 @@ export function blockMember({ database, clock }: Dependencies, block: Block): Pr
   const { blockerId, blockedId } = block;
 
   return database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [blockerId, blockedId]);
+    await lockActor(transaction, blockerId, [blockedId]);
     const blockedUser = await transaction
       .selectFrom('users')
       .select('id')

@@ -4,7 +4,7 @@ import { BadRequestError, ConflictError, NotFoundError } from '../../http/errors
 import type { Actor } from '../../http/server.ts';
 import { publishUserDataChange } from '../live/publishLiveEvent.ts';
 import { createNotifications } from '../notifications/createNotifications.ts';
-import { lockUsers } from '../users/lockUsers.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getProfile } from './getProfile.ts';
 
 interface Follow {
@@ -16,7 +16,7 @@ interface Follow {
 export function followMember(dependencies: Dependencies, follower: Actor, followeeId: string): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
     // Serializes the follow with a block or a privacy change by either user.
-    await lockUsers(transaction, [follower.id, followeeId]);
+    await lockActor(transaction, follower.id, [followeeId]);
     const followee = await getProfile(transaction, follower, followeeId);
     if (followee.id === follower.id) {
       throw new BadRequestError('invalid_request', `user ${follower.id} cannot follow themself`, { field: 'id' });

@@ -6,6 +6,7 @@ import {
 } from '@gym/contract/achievements';
 import type { Database } from '../../database/database.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
+import { lockActor } from '../users/lockUsers.ts';
 import { getAttendanceFigures } from './getAttendanceFigures.ts';
 
 const MILESTONES: Record<MilestoneKind, number[]> = {
@@ -60,4 +61,16 @@ export async function acknowledgeMilestone(
     )
     .execute();
   return count;
+}
+
+export function dismissAchievementOffer(
+  database: Database,
+  gym: GymContext,
+  userId: string,
+  kind: MilestoneKind,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockActor(transaction, userId);
+    await acknowledgeMilestone(transaction, gym, userId, kind);
+  });
 }

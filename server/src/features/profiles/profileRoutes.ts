@@ -17,7 +17,7 @@ import { getAttendanceFigures } from './getAttendanceFigures.ts';
 import { getFollowRequestsPage, getFollowsPage } from './getFollowsPage.ts';
 import { getProfile } from './getProfile.ts';
 import { getMembersPage, getMutualFollowsInSession, getSuggestedMembers, searchMembers } from './memberQueries.ts';
-import { acknowledgeMilestone, getAchievementOffer } from './milestones.ts';
+import { dismissAchievementOffer, getAchievementOffer } from './milestones.ts';
 import { setProfilePrivacy } from './setProfilePrivacy.ts';
 import { hasBlocked, USER_ID } from './visibility.ts';
 
@@ -115,7 +115,7 @@ export function registerProfileRoutes(server: Server, dependencies: Dependencies
     '/me/achievement-offer/:kind',
     { schema: { params: milestoneParamsSchema } },
     async ({ actor, params }) => {
-      await acknowledgeMilestone(database, await getGymContext(database, clock), actor.id, params.kind);
+      await dismissAchievementOffer(database, await getGymContext(database, clock), actor.id, params.kind);
     },
   );
 }
