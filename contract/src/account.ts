@@ -1,12 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from './common.ts';
-import { personalDataSchema } from './users.ts';
+import { emailSchema, personalDataSchema } from './users.ts';
 
-const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
-
-export const profileRequestSchema = personalDataSchema.extend({
-  email: z.email(EMAIL_MESSAGE).max(254, EMAIL_MESSAGE).nullable(),
-});
+export const profileRequestSchema = personalDataSchema.extend({ email: emailSchema.nullable() });
 export type ProfileRequest = z.infer<typeof profileRequestSchema>;
 
 /** `imageId` is an upload of the user's, or null to remove the avatar. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from './common.ts';
 import { currentUserSchema, MAX_NAME_LENGTH } from './users.ts';
 
-export const identityProviderNameSchema = z.enum(['apple', 'google']);
+const identityProviderNameSchema = z.enum(['apple', 'google']);
 export type IdentityProviderName = z.infer<typeof identityProviderNameSchema>;
 
 const secretSchema = z.string().regex(/^[0-9a-f]{64}$/);

@@ -6,7 +6,7 @@ import { orderSchema } from './orders.ts';
 import { planningDateSchema } from './planning.ts';
 import { roleSchema } from './roles.ts';
 import { sessionSchema } from './sessions.ts';
-import { personalDataSchema } from './users.ts';
+import { emailSchema, personalDataSchema } from './users.ts';
 
 const MAX_CREDIT_CHANGE = 999;
 const MAX_FREEZE_DAYS = 366;
@@ -28,7 +28,7 @@ export const memberSearchResultsSchema = z.object({ members: z.array(memberSearc
 export const memberDataSchema = personalDataSchema.extend({
   phone: personalDataSchema.shape.phone.nullable(),
   birthDate: personalDataSchema.shape.birthDate.nullable(),
-  email: z.email('Enter an address such as name@example.com').max(254, 'Use at most 254 characters').nullable(),
+  email: emailSchema.nullable(),
 });
 export type MemberData = z.infer<typeof memberDataSchema>;
 

@@ -8,7 +8,6 @@ export const classTypeSchema = z.object({
   artworkName: artworkNameSchema,
   imageId: idSchema.nullable(),
 });
-export type ClassType = z.infer<typeof classTypeSchema>;
 
 /** What the member can do with a session, or why they cannot book it. */
 const availabilitySchema = z.enum([

@@ -16,6 +16,10 @@ export const personalDataSchema = z.object({
   birthDate: z.iso.date('Choose the date of birth').refine((date) => date >= '1900-01-01', 'Choose the date of birth'),
 });
 
+const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com';
+
+export const emailSchema = z.email(EMAIL_MESSAGE).max(254, EMAIL_MESSAGE);
+
 export const onboardingRequestSchema = personalDataSchema.extend({
   isProfilePublic: z.boolean(),
   acceptedTermsVersion: z.int32('Accept the terms to continue'),

@@ -22,6 +22,11 @@ export function toGymDate(instant: Date, timeZone: string): string {
   return toGymTime(instant, timeZone).slice(0, 10);
 }
 
+/** `19:00` */
+export function toGymClockTime(instant: Date, timeZone: string): string {
+  return toGymTime(instant, timeZone).slice(11, 16);
+}
+
 /** The instant at which the gym's clocks show `time` (`19:00`) on `date` (`2027-03-29`). */
 export function toInstant(date: string, time: string, timeZone: string): Date {
   const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);

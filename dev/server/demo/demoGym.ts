@@ -3,7 +3,7 @@ import type { Dependencies } from '@gym/server/dependencies';
 import type { GymContext } from '@gym/server/features/gym/gymQueries';
 import type { DemoPersona } from '../../fakeIdentity.ts';
 
-export type DemoPlanKey = 'unlimited' | 'gymFloor' | 'tenClassPack';
+type DemoPlanKey = 'unlimited' | 'gymFloor' | 'tenClassPack';
 
 /** What each feature's demo data builds on. */
 export interface DemoGym extends GymContext {

@@ -1,7 +1,7 @@
 import { authTokensSchema, type AuthTokens } from '@gym/contract/auth';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
 
-export const TOKENS_KEY = 'auth.tokens';
+const TOKENS_KEY = 'auth.tokens';
 
 /** The tokens in secure storage, read once and then served from memory. */
 export interface TokenStore {

@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   uri: string;
   name: string;
   /** Null when the document's provider does not report it. */

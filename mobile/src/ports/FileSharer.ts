@@ -1,4 +1,4 @@
-export interface TextFile {
+interface TextFile {
   /** Includes the extension, from which iOS derives the type. */
   fileName: string;
   mimeType: string;

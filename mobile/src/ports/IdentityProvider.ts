@@ -1,7 +1,7 @@
 import type { SignInRequest } from '@gym/contract/auth';
 import type { ComponentType } from 'react';
 
-export type IdentityCredential = Omit<SignInRequest, 'nonce'>;
+type IdentityCredential = Omit<SignInRequest, 'nonce'>;
 
 export interface SignInButtonProps {
   onPress: () => void;

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
-export type TabName = 'index' | 'timetable' | 'feed' | 'shop' | 'profile';
+type TabName = 'index' | 'timetable' | 'feed' | 'shop' | 'profile';
 
 export interface TabsProps {
   tabs: { name: TabName; title: string }[];

@@ -1,6 +1,6 @@
 import type { Role } from '@gym/contract/roles';
 
-export interface ErrorContext {
+interface ErrorContext {
   /** A route pattern or a job name, never a URL with its values. */
   source: string;
   role: Role | null;

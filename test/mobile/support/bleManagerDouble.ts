@@ -1,6 +1,6 @@
 import { BleError, BleErrorCode, BleErrorCodeMessage } from 'react-native-ble-plx/src/BleError';
 
-export function createBleError(errorCode) {
+function createBleError(errorCode) {
   return new BleError({ errorCode }, BleErrorCodeMessage);
 }
 

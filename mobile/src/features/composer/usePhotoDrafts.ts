@@ -4,7 +4,7 @@ import { uploadPhoto, type Photo } from '../../api/uploadFile';
 import { usePickPhotos } from '../../hooks/usePickPhotos';
 import { useAppDispatch } from '../../store/hooks';
 
-export interface PhotoDraft extends Photo {
+interface PhotoDraft extends Photo {
   status: 'pending' | 'uploading' | 'uploaded' | 'failed';
   progress: number;
 }

@@ -36,7 +36,7 @@ function settleSession({ database, clock }: Dependencies, sessionId: string): Pr
 }
 
 /** Expires waitlists once booking has closed; after the class, marks no-shows and the session as done. */
-export const settleSessionsJob: PeriodicJob = {
+const settleSessionsJob: PeriodicJob = {
   name: 'settle-sessions',
   cron: '* * * * *',
   async run(dependencies) {

@@ -1,7 +1,7 @@
 import { openingHoursSchema, type OpeningHours } from '@gym/contract/gym';
 import { getISODay, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
-import { addDaysToDate, toGymTime, toInstant } from '../../gymTime.ts';
+import { addDaysToDate, toGymClockTime, toInstant } from '../../gymTime.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
 import { findRangeOn } from '../memberships/entitlements.ts';
 import type { Closures } from './entryQueries.ts';
@@ -14,7 +14,7 @@ function getHoursOn({ settings }: GymContext, closures: Closures, date: string):
 }
 
 export function isGymOpen(gym: GymContext, closures: Closures): boolean {
-  const clockTime = toGymTime(gym.now, gym.settings.timeZone).slice(11, 16);
+  const clockTime = toGymClockTime(gym.now, gym.settings.timeZone);
   return getHoursOn(gym, closures, gym.today).some(
     ({ opensAt, closesAt }) => opensAt <= clockTime && clockTime < closesAt,
   );

@@ -1,6 +1,6 @@
 import type { SessionDetails } from '@gym/contract/schedule';
 import { addMinutes, differenceInMinutes } from 'date-fns';
-import { toGymDate, toGymTime, toInstant } from '../../gymTime.ts';
+import { toGymClockTime, toGymDate, toInstant } from '../../gymTime.ts';
 
 /** The columns of `sessions` that staff edit. */
 export interface SessionColumns {
@@ -34,7 +34,7 @@ export function toSessionDetails(columns: SessionColumns, timeZone: string): Ses
     trainerId,
     roomId,
     date: toGymDate(startsAt, timeZone),
-    startTime: toGymTime(startsAt, timeZone).slice(11, 16),
+    startTime: toGymClockTime(startsAt, timeZone),
     durationMinutes: differenceInMinutes(endsAt, startsAt),
     capacity,
     creditCost,
