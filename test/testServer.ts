@@ -14,6 +14,7 @@ import { createTestDatabase } from './testDatabases.ts';
 
 /** A Monday, 10:00 in Europe/Madrid. */
 const START_TIME = '2027-01-11T10:00:00+01:00';
+const LOG_LEVEL = process.env.TEST_LOG_LEVEL ?? 'silent';
 const KEPT_TABLES = ['kysely_migration', 'kysely_migration_lock', 'terms_versions'];
 
 let currentTime = new Date(START_TIME);
@@ -34,11 +35,27 @@ export let serverUrl;
 export let mediaDirectory;
 let baseDependencies;
 let testDatabase;
+let capturedLogLines = null;
+
+function writeLogLine(line) {
+  if (capturedLogLines) {
+    capturedLogLines.push(line);
+  } else {
+    process.stdout.write(line);
+  }
+}
+
+/** Returns an array that receives every log line, at every level, until the test ends. */
+export function captureLog() {
+  capturedLogLines = [];
+  dependencies.logger.level = 'trace';
+  return capturedLogLines;
+}
 
 export async function openTestDatabase() {
   testDatabase = await createTestDatabase();
   mediaDirectory = await mkdtemp(path.join(tmpdir(), 'gym-test-media-'));
-  const logger = createLogger(process.env.TEST_LOG_LEVEL ?? 'silent');
+  const logger = createLogger(LOG_LEVEL, { write: writeLogLine });
   baseDependencies = await createFakeDependencies({ databaseUrl: testDatabase.url, logger, clock, mediaDirectory });
   database = baseDependencies.database;
 }
@@ -90,4 +107,6 @@ export async function stopTestServer() {
   const closing = server.close();
   server.server.closeAllConnections();
   await closing;
+  dependencies.logger.level = LOG_LEVEL;
+  capturedLogLines = null;
 }

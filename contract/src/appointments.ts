@@ -60,7 +60,7 @@ export type SlotDay = z.infer<typeof slotDaySchema>;
 export const publishSlotsRequestSchema = z
   .object({
     kind: serviceKindSchema,
-    providerId: z.uuid('Choose who gives it'),
+    providerId: z.uuid('Choose who gives it').toLowerCase(),
     date: slotDateSchema,
     startTime: slotClockTimeSchema,
     endTime: slotClockTimeSchema,

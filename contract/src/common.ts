@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** PostgreSQL returns ids in lower case, and the server compares a request's ids with those. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** A calendar date in the gym's time zone: `2027-01-11`. */

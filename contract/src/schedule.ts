@@ -30,9 +30,9 @@ export const staffSessionSchema = sessionSchema
 export type StaffSession = z.infer<typeof staffSessionSchema>;
 
 export const sessionDetailsSchema = z.object({
-  classTypeId: z.uuid('Choose a class'),
-  trainerId: z.uuid('Choose a trainer'),
-  roomId: z.uuid('Choose a room'),
+  classTypeId: z.uuid('Choose a class').toLowerCase(),
+  trainerId: z.uuid('Choose a trainer').toLowerCase(),
+  roomId: z.uuid('Choose a room').toLowerCase(),
   date: planningDateSchema,
   startTime: localTimeSchema,
   durationMinutes: z.int('Enter a whole number').min(5, 'Enter at least 5').max(480, 'Enter at most 480'),
@@ -52,7 +52,7 @@ export type CreateSessionRequest = z.infer<typeof createSessionRequestSchema>;
 export const updateSessionRequestSchema = sessionDetailsSchema.extend({
   ...seriesScopeSchema.shape,
   /** The version that the editor loaded. */
-  version: z.int(),
+  version: z.int32(),
 });
 export type UpdateSessionRequest = z.infer<typeof updateSessionRequestSchema>;
 

@@ -3,6 +3,8 @@ import { createTextSchema, gymTimeSchema, idSchema, personSchema } from './commo
 import { localTimeSchema, planningDateSchema } from './planning.ts';
 import { staffSessionSchema } from './schedule.ts';
 
+const EARTH_CIRCUMFERENCE_METERS = 40_075_000;
+
 const shiftSchema = z.object({
   id: idSchema,
   employee: personSchema,
@@ -38,14 +40,14 @@ export const clockInRequestSchema = z.object({
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
   /** The radius of uncertainty. Null when the phone reports none. */
-  accuracyMeters: z.number().min(0).nullable(),
+  accuracyMeters: z.number().min(0).max(EARTH_CIRCUMFERENCE_METERS).nullable(),
 });
 export type ClockInRequest = z.infer<typeof clockInRequestSchema>;
 
 /** An `endTime` before `startTime` is on the next day. */
 export const shiftDetailsSchema = z
   .object({
-    userId: z.uuid('Choose an employee'),
+    userId: z.uuid('Choose an employee').toLowerCase(),
     date: planningDateSchema,
     startTime: localTimeSchema,
     endTime: localTimeSchema,

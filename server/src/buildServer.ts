@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -10,7 +11,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
 import { registerAuthentication } from './features/auth/registerAuthentication.ts';
-import { registerErrorHandler } from './http/registerErrorHandler.ts';
+import { registerErrorHandler, rejectInvalidUrl } from './http/registerErrorHandler.ts';
 import { registerRateLimit } from './http/registerRateLimit.ts';
 import { registerTextGuard } from './http/registerTextGuard.ts';
 import type { Server } from './http/server.ts';
@@ -24,6 +25,9 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
   const server = fastify({
     loggerInstance,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    // A parameter of any length reaches the route's schema, whose error names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    frameworkErrors: rejectInvalidUrl,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.trustedProxyCount,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);

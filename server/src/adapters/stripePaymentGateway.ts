@@ -1,4 +1,4 @@
-import type { PaymentFailureReason } from '@gym/contract/orders';
+import { PAYMENT_RETURN_URL, type PaymentFailureReason } from '@gym/contract/orders';
 import type { Logger } from 'pino';
 import Stripe from 'stripe';
 import { z } from 'zod';
@@ -122,6 +122,7 @@ export function createStripePaymentGateway({
             allowed_payment_method_types: ['card'],
             confirm: true,
             use_stripe_sdk: true,
+            return_url: PAYMENT_RETURN_URL,
             metadata: { order_id: orderId },
           },
           { idempotencyKey: `charge-${orderId}` },
@@ -141,10 +142,7 @@ export function createStripePaymentGateway({
           error instanceof Stripe.errors.StripeInvalidRequestError ||
           error instanceof Stripe.errors.StripeAuthenticationError
         ) {
-          logger.error(
-            { orderId, code: error.code, statusCode: error.statusCode },
-            `Stripe refused the charge: ${error.message}`,
-          );
+          logger.error({ err: error, orderId }, 'Stripe refused the charge');
           return { status: 'failed', id: null, orderId, failureReason: 'processingError' };
         }
         throw error;

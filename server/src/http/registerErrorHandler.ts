@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@gym/contract/errors';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
 import type { Dependencies } from '../dependencies.ts';
@@ -14,7 +14,7 @@ function getClientError(error: FastifyError): HttpError | null {
     return error;
   }
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const field = error.validation[0]?.instancePath.slice(1).replaceAll('/', '.') ?? '';
+    const field = error.validation[0]?.instancePath.slice(1).replaceAll('/', '.') || 'body';
     return new BadRequestError('invalid_request', error.message, { field });
   }
   // Clients generate the ids of what they create, so they can send one that belongs to another row.
@@ -22,12 +22,21 @@ function getClientError(error: FastifyError): HttpError | null {
     return new ConflictError('id_conflict', `id is already used in ${error.table}`);
   }
   if (error.statusCode === 413) {
-    return new HttpError(413, 'payload_too_large', error.message);
+    return new HttpError(413, 'payload_too_large', error.message, { field: 'body' });
   }
   if (error.statusCode && error.statusCode < 500 && error.code?.startsWith('FST_')) {
-    return new HttpError(error.statusCode, 'invalid_request', error.message);
+    return new HttpError(error.statusCode, 'invalid_request', error.message, { field: 'body' });
   }
   return null;
+}
+
+function sendError(reply: FastifyReply, { statusCode, code, message, details }: HttpError): FastifyReply {
+  return reply.status(statusCode).send({ code, message, details } satisfies ErrorResponse);
+}
+
+/** The router refuses a URL that it cannot decode before any route or error handler runs. */
+export function rejectInvalidUrl(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
+  sendError(reply, new BadRequestError('invalid_request', error.message, { field: 'url' }));
 }
 
 export function registerErrorHandler(server: Server, { errorReporter }: Dependencies): void {
@@ -45,8 +54,9 @@ export function registerErrorHandler(server: Server, { errorReporter }: Dependen
       });
     }
 
-    const { statusCode, code, message, details } =
-      clientError ?? new HttpError(500, 'internal_error', `Request ${request.id} failed; see the server log`);
-    return reply.status(statusCode).send({ code, message, details } satisfies ErrorResponse);
+    return sendError(
+      reply,
+      clientError ?? new HttpError(500, 'internal_error', `Request ${request.id} failed; see the server log`),
+    );
   });
 }

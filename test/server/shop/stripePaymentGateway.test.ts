@@ -79,6 +79,7 @@ describe('createCharge', () => {
       'allowed_payment_method_types[0]': 'card',
       confirm: 'true',
       use_stripe_sdk: 'true',
+      return_url: 'gym://payment-return',
       'metadata[order_id]': ORDER_ID,
     });
   });

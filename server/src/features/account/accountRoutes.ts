@@ -63,7 +63,7 @@ export function registerAccountRoutes(server: Server, dependencies: Dependencies
     async (request, reply) => {
       await deleteAccount(dependencies, {
         ...request.body,
-        userId: request.params.id.toLowerCase(),
+        userId: request.params.id,
         actorId: request.actor.id,
       });
       return reply.status(204).send();

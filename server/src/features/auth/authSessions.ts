@@ -1,5 +1,6 @@
 import type { AuthTokens } from '@gym/contract/auth';
 import { addDays } from 'date-fns';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { UnauthenticatedError } from '../../http/errors.ts';
@@ -8,6 +9,11 @@ import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { signAccessToken } from './accessTokens.ts';
 
 const IDLE_EXPIRY_DAYS = 180;
+
+function hasRefreshToken(refreshToken: string): Expression<SqlBool> {
+  const tokenHash = hashSecret(refreshToken);
+  return sql`(refresh_token_hash = ${tokenHash} or previous_refresh_token_hash = ${tokenHash})`;
+}
 
 export async function createAuthSession(
   dependencies: Dependencies,
@@ -29,19 +35,27 @@ export async function createAuthSession(
   return { accessToken: await signAccessToken(dependencies, userId, authSession.id), refreshToken };
 }
 
+export async function findRefreshTokenUserId(database: Database, refreshToken: string): Promise<string | undefined> {
+  const authSession = await database
+    .selectFrom('authSessions')
+    .select('userId')
+    .where(hasRefreshToken(refreshToken))
+    .executeTakeFirst();
+  return authSession?.userId;
+}
+
 /** The presented token stays valid until its successor is used, so a lost response does not sign the device out. */
 export async function rotateRefreshToken(dependencies: Dependencies, presentedToken: string): Promise<AuthTokens> {
   const now = dependencies.clock.now();
-  const presentedHash = hashSecret(presentedToken);
   const refreshToken = generateSecret();
   const authSession = await dependencies.database
     .updateTable('authSessions')
     .set({
       refreshTokenHash: hashSecret(refreshToken),
-      previousRefreshTokenHash: presentedHash,
+      previousRefreshTokenHash: hashSecret(presentedToken),
       expiresAt: addDays(now, IDLE_EXPIRY_DAYS),
     })
-    .where((eb) => eb('refreshTokenHash', '=', presentedHash).or('previousRefreshTokenHash', '=', presentedHash))
+    .where(hasRefreshToken(presentedToken))
     .where('expiresAt', '>', now)
     .returning(['id', 'userId'])
     .executeTakeFirst();
@@ -53,10 +67,9 @@ export async function rotateRefreshToken(dependencies: Dependencies, presentedTo
 
 /** Takes the refresh token, so that a device can sign out after its access token has expired. */
 export async function signOutDevice(database: Database, refreshToken: string): Promise<void> {
-  const tokenHash = hashSecret(refreshToken);
   const authSession = await database
     .deleteFrom('authSessions')
-    .where((eb) => eb('refreshTokenHash', '=', tokenHash).or('previousRefreshTokenHash', '=', tokenHash))
+    .where(hasRefreshToken(refreshToken))
     .returning(['id', 'userId'])
     .executeTakeFirst();
   if (authSession) {

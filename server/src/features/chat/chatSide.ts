@@ -11,7 +11,7 @@ export interface ChatSide {
 export function toChatSide(actorId: string, mailbox: Mailbox, peerId: string): ChatSide {
   return {
     ownerId: mailbox === 'inbox' ? null : actorId,
-    peerId: peerId === RECEPTION_ID ? null : peerId.toLowerCase(),
+    peerId: peerId === RECEPTION_ID ? null : peerId,
   };
 }
 

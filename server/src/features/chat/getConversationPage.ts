@@ -26,7 +26,7 @@ async function getConversations(
     const cursorQuery = database
       .selectFrom('conversations')
       .select('activityNumber')
-      .where(isConversationOf({ ownerId, peerId: cursor.toLowerCase() }));
+      .where(isConversationOf({ ownerId, peerId: cursor }));
     pageQuery = pageQuery.where('activityNumber', '<', cursorQuery);
   }
 

@@ -22,6 +22,9 @@ declare module 'fastify' {
   }
 }
 
+// Not rate-limited: a reader shares the gym's address and forwards what any phone writes, so others could lock it out.
+const readerConfig = { access: 'public', rateLimit: false } as const;
+
 export function registerDoorRoutes(server: Server, dependencies: Dependencies): void {
   server.decorateRequest('readerId');
 
@@ -39,14 +42,14 @@ export function registerDoorRoutes(server: Server, dependencies: Dependencies): 
   server.post(
     '/door/validations',
     {
-      config: { access: 'public' },
+      config: readerConfig,
       onRequest: requireReaderKey,
       schema: { body: validationRequestSchema, response: { 200: doorReplySchema } },
     },
     (request) => validateDoorToken(dependencies, request.readerId, request.body.token),
   );
 
-  server.post('/door/heartbeats', { config: { access: 'public' }, onRequest: requireReaderKey }, (_request, reply) =>
+  server.post('/door/heartbeats', { config: readerConfig, onRequest: requireReaderKey }, (_request, reply) =>
     reply.status(204).send(),
   );
 

@@ -15,6 +15,7 @@ interface NextClass {
 export interface Entrant {
   id: string;
   role: Role;
+  onboardedAt: Date | null;
   suspendedAt: Date | null;
   deletedAt: Date | null;
   entitlements: Entitlements;
@@ -54,7 +55,7 @@ function findNextClass(
 export async function getEntrant(database: Database, userId: string, gym: GymContext): Promise<Entrant> {
   const user = await database
     .selectFrom('users')
-    .select(['id', 'role', 'suspendedAt', 'deletedAt'])
+    .select(['id', 'role', 'onboardedAt', 'suspendedAt', 'deletedAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const entitlements = await getEntitlements(database, userId);

@@ -2,6 +2,7 @@ import type { DoorToken } from '@gym/contract/door';
 import { addSeconds } from 'date-fns';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';
+import { ForbiddenError } from '../../http/errors.ts';
 import { generateSecret, hashSecret } from '../../secrets.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { recordAccessAttempt } from './accessEvents.ts';
@@ -13,6 +14,9 @@ const TOKEN_BYTE_COUNT = 16;
 export async function issueDoorToken({ database, clock }: Dependencies, userId: string): Promise<DoorToken> {
   const gym = await getGymContext(database, clock);
   const entrant = await getEntrant(database, userId, gym);
+  if (!entrant.onboardedAt) {
+    throw new ForbiddenError('onboarding_required', `user ${userId} has not finished onboarding`);
+  }
   const refusal = findEntryRefusal(entrant, gym, await getUpcomingClosures(database, gym.today));
   if (refusal) {
     await recordAccessAttempt(database, {

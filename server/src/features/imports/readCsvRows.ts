@@ -1,3 +1,4 @@
+import { UPLOAD_FIELD_NAME } from '@gym/contract/media';
 import Papa from 'papaparse';
 import { BadRequestError } from '../../http/errors.ts';
 import { HEADER_SEARCH_ROW_COUNT, selectByHeader } from './findHeader.ts';
@@ -8,6 +9,7 @@ function createEncodingError(): BadRequestError {
   return new BadRequestError(
     'import_not_utf8',
     'The file is not UTF-8 text, so names with accents would be garbled. Save it as "CSV UTF-8" or .xlsx and import that.',
+    { field: UPLOAD_FIELD_NAME },
   );
 }
 
@@ -41,7 +43,7 @@ export function readCsvRows(content: Uint8Array): string[][] {
     throw new BadRequestError(
       'import_unclosed_quote',
       `Row ${row} has an unclosed or misplaced quotation mark. Correct it and import the file again.`,
-      { row },
+      { field: UPLOAD_FIELD_NAME, row },
     );
   }
   return data;

@@ -1,4 +1,5 @@
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@gym/contract/imports';
+import { UPLOAD_FIELD_NAME } from '@gym/contract/media';
 import { BadRequestError, HttpError } from '../../http/errors.ts';
 import { normalizeCell } from './cellText.ts';
 import { findHeader } from './findHeader.ts';
@@ -27,6 +28,7 @@ export function createFileSizeError(): HttpError {
     413,
     'import_too_large',
     `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
+    { field: UPLOAD_FIELD_NAME },
   );
 }
 
@@ -36,6 +38,7 @@ async function readRows(content: Buffer): Promise<string[][]> {
     throw new BadRequestError(
       'import_unreadable',
       'The file is an .xls workbook or has a password. Save it as .xlsx without a password, or as "CSV UTF-8".',
+      { field: UPLOAD_FIELD_NAME },
     );
   }
   return signature === ZIP_SIGNATURE ? readXlsxRows(content) : readCsvRows(content);
@@ -68,11 +71,12 @@ export async function readTable(content: Buffer): Promise<Table> {
         413,
         'import_too_many_rows',
         `The file has more than ${MAX_IMPORT_ROWS} rows. Split it and import each part.`,
+        { field: UPLOAD_FIELD_NAME },
       );
     }
   }
   if (rows.length === 0) {
-    throw new BadRequestError('import_empty', 'The file has no rows below its header.');
+    throw new BadRequestError('import_empty', 'The file has no rows below its header.', { field: UPLOAD_FIELD_NAME });
   }
   return { headings: hasHeader ? headerCells : headerCells.map(() => ''), rows };
 }

@@ -1,4 +1,5 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '@gym/contract/imports';
+import { UPLOAD_FIELD_NAME } from '@gym/contract/media';
 import { unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/node';
 import { BadRequestError, HttpError } from '../../http/errors.ts';
@@ -19,6 +20,7 @@ function unpackWorkbook(content: Uint8Array): Unzipped {
       413,
       'import_too_large',
       `The workbook unpacks to ${unpackedByteCount} bytes, above the limit of ${MAX_IMPORT_MEGABYTES} MB. Split it or save it as "CSV UTF-8".`,
+      { field: UPLOAD_FIELD_NAME },
     );
   }
   return unzipSync(content);
@@ -41,6 +43,7 @@ export async function readXlsxRows(content: Uint8Array): Promise<string[][]> {
     throw new BadRequestError(
       'import_unreadable',
       `The file is not a readable .xlsx workbook (${String(error)}). Save it again as .xlsx or "CSV UTF-8".`,
+      { field: UPLOAD_FIELD_NAME },
     );
   }
 }

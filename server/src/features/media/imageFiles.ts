@@ -1,5 +1,5 @@
 import type { ImageSize } from '@gym/contract/media';
 
 export function getImageFileName(imageId: string, size: ImageSize): string {
-  return `${imageId.toLowerCase()}-${size}.webp`;
+  return `${imageId}-${size}.webp`;
 }

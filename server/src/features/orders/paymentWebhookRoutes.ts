@@ -11,13 +11,18 @@ export function registerPaymentWebhookRoutes(server: Server, dependencies: Depen
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, done) => done(null, body));
 
-    scope.post(PAYMENT_WEBHOOK_PATH, { config: { access: 'public' } }, async ({ body, headers }, reply) => {
-      const event = typeof body === 'string' ? dependencies.paymentGateway.parseWebhook(body, headers) : null;
-      if (!event) {
-        throw new BadRequestError('invalid_webhook', 'The signature header does not match the body');
-      }
-      await handlePaymentEvent(dependencies, event);
-      return reply.status(204).send();
-    });
+    // Not rate-limited, so that forged requests cannot delay a real one. Rejecting a signature reads no row.
+    scope.post(
+      PAYMENT_WEBHOOK_PATH,
+      { config: { access: 'public', rateLimit: false } },
+      async ({ body, headers }, reply) => {
+        const event = typeof body === 'string' ? dependencies.paymentGateway.parseWebhook(body, headers) : null;
+        if (!event) {
+          throw new BadRequestError('invalid_webhook', 'The signature header does not match the body');
+        }
+        await handlePaymentEvent(dependencies, event);
+        return reply.status(204).send();
+      },
+    );
   });
 }

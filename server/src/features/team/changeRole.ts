@@ -21,7 +21,7 @@ export function changeRole(
       .orderBy('id')
       .forNoKeyUpdate()
       .execute();
-    const user = lockedUsers.find(({ id }) => id === userId.toLowerCase());
+    const user = lockedUsers.find(({ id }) => id === userId);
     if (!user) {
       throw new NotFoundError('user', userId);
     }
