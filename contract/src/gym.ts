@@ -8,6 +8,16 @@ export const openingHoursSchema = z.array(
 );
 export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
+export type DayHours = Omit<OpeningHours[number], 'weekday'>;
+
+export const WHOLE_DAY: DayHours = { opensAt: '00:00', closesAt: '24:00' };
+
+/** The regular hours on `date` (`2027-01-11`), or undefined when the gym is closed on that weekday. */
+export function findDayHours(openingHours: OpeningHours, date: string): DayHours | undefined {
+  const weekday = new Date(date).getUTCDay() || 7;
+  return openingHours.find((day) => day.weekday === weekday);
+}
+
 /** What anyone can read about the gym, signed in or not. */
 export const gymSchema = z.object({
   name: z.string(),

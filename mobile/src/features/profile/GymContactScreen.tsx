@@ -1,4 +1,3 @@
-import type { Gym } from '@gym/contract/gym';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,6 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import { useGetGymQuery } from '../../api/gymApi';
+import { formatDayHours, WEEKDAYS } from '../../components/openingHoursText';
 import { QueryView } from '../../components/QueryView';
 import { Poster } from '../../ui/Poster';
 import { Row, RowGroup, RowList } from '../../ui/Row';
@@ -18,18 +18,7 @@ import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
 import { radii } from '../../ui/tokens';
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const MAP_SEARCH_URL = Platform.OS === 'android' ? 'geo:0,0?q=' : 'https://maps.apple.com/?q=';
-
-function formatHours({ openingHours }: Gym, weekday: number): string {
-  const hours = openingHours.find((entry) => entry.weekday === weekday);
-  if (!hours) {
-    return 'Closed';
-  }
-  return hours.opensAt === '00:00' && hours.closesAt === '24:00'
-    ? 'Open 24 hours'
-    : `${hours.opensAt}–${hours.closesAt}`;
-}
 
 export function GymContactScreen(): ReactNode {
   const query = useGetGymQuery();
@@ -69,8 +58,12 @@ export function GymContactScreen(): ReactNode {
             {gym.openingHours.length > 0 && (
               <Section title="Opening hours">
                 <RowList>
-                  {WEEKDAY_NAMES.map((name, index) => (
-                    <Row key={name} title={name} value={formatHours(gym, index + 1)} />
+                  {WEEKDAYS.map(({ dayName, weekday }) => (
+                    <Row
+                      key={weekday}
+                      title={dayName}
+                      value={formatDayHours(gym.openingHours.find((day) => day.weekday === weekday))}
+                    />
                   ))}
                 </RowList>
               </Section>

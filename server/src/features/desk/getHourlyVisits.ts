@@ -1,12 +1,9 @@
 import type { HourlyVisits } from '@gym/contract/desk';
-import { openingHoursSchema } from '@gym/contract/gym';
-import { getISODay, parseISO } from 'date-fns';
+import { findDayHours, openingHoursSchema, WHOLE_DAY } from '@gym/contract/gym';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { addDaysToDate, toInstant } from '../../gymTime.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
-
-const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
 
 async function countVisitsByHour(database: Database, date: string, timeZone: string): Promise<Map<number, number>> {
   const rows = await database
@@ -25,9 +22,7 @@ async function countVisitsByHour(database: Database, date: string, timeZone: str
 
 /** The first and last hour in which the gym is open today; the whole day when it has no opening hours today. */
 function getOpeningHourRange({ settings, today }: GymContext): { firstHour: number; lastHour: number } {
-  const weekday = getISODay(parseISO(today));
-  const { opensAt, closesAt } =
-    openingHoursSchema.parse(settings.openingHours).find((day) => day.weekday === weekday) ?? WHOLE_DAY;
+  const { opensAt, closesAt } = findDayHours(openingHoursSchema.parse(settings.openingHours), today) ?? WHOLE_DAY;
   const closingHour = Number(closesAt.slice(0, 2));
   return { firstHour: Number(opensAt.slice(0, 2)), lastHour: closesAt.endsWith(':00') ? closingHour - 1 : closingHour };
 }
