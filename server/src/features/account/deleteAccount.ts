@@ -2,7 +2,6 @@ import type { DeletionRequest } from '@gym/contract/account';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ConflictError, NotFoundError } from '../../http/errors.ts';
-import { enqueueJobs } from '../../jobs/job.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { signOutAllDevices } from '../auth/authSessions.ts';
 import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
@@ -11,7 +10,7 @@ import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { deleteImages, deleteUserImages } from '../media/deleteImages.ts';
 import { lockOrdersOfUser } from '../orders/orderQueries.ts';
 import { eraseCommunityData } from '../posts/communityAccountData.ts';
-import { revokeGrantJob } from './accountJobs.ts';
+import { deleteIdentities } from './deleteIdentities.ts';
 import { endEmployment } from './endEmployment.ts';
 
 /** Tables whose rows are deleted by their userId, each before the tables that it references. */
@@ -62,18 +61,6 @@ async function lockDeletableUser(transaction: Transaction, userId: string): Prom
     throw new ConflictError('last_owner_undeletable', `user ${userId} is the last owner`);
   }
   return user.deletedAt === null;
-}
-
-async function deleteIdentities(dependencies: Dependencies, transaction: Transaction, userId: string): Promise<void> {
-  const identities = await transaction
-    .deleteFrom('identities')
-    .where('userId', '=', userId)
-    .returning(['provider', 'providerRefreshToken'])
-    .execute();
-  const grants = identities.flatMap(({ provider, providerRefreshToken }) =>
-    providerRefreshToken ? [{ provider, providerRefreshToken }] : [],
-  );
-  await enqueueJobs(dependencies, transaction, revokeGrantJob, grants);
 }
 
 async function eraseMessagesAndPhotos(

@@ -2,6 +2,7 @@ import type { SlotDay } from '@gym/contract/appointments';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDaysToDate, toInstant } from '../../gymTime.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
+import { getEmployees } from '../team/getEmployees.ts';
 import { selectAppointments, toAppointment } from './appointmentQueries.ts';
 import { isProviderFree, selectSlots, toSlot } from './slotQueries.ts';
 
@@ -23,13 +24,7 @@ export async function getSlotDay({ database, clock }: Dependencies, date: string
     .where('startsAt', '<', dayEnd)
     .orderBy('startsAt')
     .execute();
-  const providers = await database
-    .selectFrom('users')
-    .select(['id', 'firstName', 'lastName', 'avatarImageId'])
-    .where('role', '<>', 'member')
-    .where('deletedAt', 'is', null)
-    .orderBy('firstName')
-    .execute();
+  const providers = await getEmployees(database);
 
   const heldSlotIds = new Set(appointments.filter(({ status }) => status !== 'cancelled').map(({ slotId }) => slotId));
   return {

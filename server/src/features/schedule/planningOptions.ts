@@ -2,6 +2,7 @@ import type { PlanningOptions } from '@gym/contract/planning';
 import type { SessionDetails } from '@gym/contract/schedule';
 import type { Database } from '../../database/database.ts';
 import { HttpError } from '../../http/errors.ts';
+import { getEmployees } from '../team/getEmployees.ts';
 
 export async function getPlanningOptions(database: Database): Promise<PlanningOptions> {
   const [classTypes, rooms, employees] = await Promise.all([
@@ -17,13 +18,7 @@ export async function getPlanningOptions(database: Database): Promise<PlanningOp
       .where('archivedAt', 'is', null)
       .orderBy('name')
       .execute(),
-    database
-      .selectFrom('users')
-      .select(['id', 'firstName', 'lastName', 'avatarImageId'])
-      .where('role', '<>', 'member')
-      .where('deletedAt', 'is', null)
-      .orderBy('searchName')
-      .execute(),
+    getEmployees(database),
   ]);
   return { classTypes, rooms, employees };
 }
