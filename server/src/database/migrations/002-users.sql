@@ -21,6 +21,8 @@ create table users (
   created_at timestamptz not null
 );
 create index on users (role) where role <> 'member';
+create index on users (id) include (suspended_at) where role = 'member' and deleted_at is null;
+create index on users (id) where suspended_at is not null;
 
 create sequence member_numbers start 1001;
 

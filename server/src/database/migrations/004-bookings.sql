@@ -31,6 +31,7 @@ create table sessions (
 );
 create index on sessions (starts_at);
 create index on sessions (trainer_id, starts_at);
+create index on sessions (trainer_id, ends_at);
 create index on sessions (ends_at) where status = 'scheduled';
 
 create table bookings (
@@ -51,7 +52,7 @@ create table bookings (
 );
 create unique index one_live_booking on bookings (session_id, user_id) where status not in ('cancelled', 'expired');
 create index on bookings (session_id, status, sequence_number);
-create index on bookings (user_id, session_id, sequence_number);
+create index on bookings (user_id, session_id, sequence_number) include (status);
 create index on bookings (user_id) where status in ('booked', 'waitlisted');
 
 alter table credit_ledger_entries add foreign key (booking_id) references bookings;

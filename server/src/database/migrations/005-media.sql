@@ -11,6 +11,7 @@ create table images (
   created_at timestamptz not null
 );
 create index on images (uploader_id);
+create index on images (recipient_id) where recipient_id is not null;
 create index on images (created_at) where purpose is null;
 
 alter table users add foreign key (avatar_image_id) references images on delete set null;

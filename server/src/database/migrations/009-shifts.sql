@@ -26,6 +26,7 @@ create table shifts (
 );
 create unique index one_open_shift on shifts (user_id) where status = 'open';
 create index on shifts (user_id, planned_starts_at);
+create index on shifts (user_id, planned_ends_at);
 create index on shifts (planned_starts_at);
 create index on shifts (planned_starts_at) where status = 'planned';
 create index on shifts (series_id) where series_id is not null;

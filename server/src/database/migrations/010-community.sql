@@ -12,7 +12,7 @@ create table follows (
   -- False while a private profile has not answered the request.
   is_approved boolean not null,
   created_at timestamptz not null,
-  primary key (follower_id, followee_id)
+  primary key (follower_id, followee_id) include (is_approved)
 );
 create index on follows (followee_id, is_approved, follower_id);
 
@@ -39,7 +39,8 @@ create table posts (
   deleted_at timestamptz,
   created_at timestamptz not null
 );
-create index on posts (author_id, sequence_number desc);
+-- The feed chooses its page from this index alone.
+create index on posts (author_id, sequence_number desc) include (is_news, is_pinned, hidden_at, deleted_at);
 create index on posts (sequence_number desc) where is_news;
 create index on posts (sequence_number desc) where is_pinned;
 

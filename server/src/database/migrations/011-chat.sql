@@ -13,6 +13,7 @@ create table conversations (
   unique nulls not distinct (first_user_id, second_user_id)
 );
 create index on conversations (second_user_id, activity_number desc);
+create index on conversations (activity_number desc) where second_user_id is null;
 create index on conversations (activity_number desc) where is_awaiting_reply;
 
 -- A deleted message keeps its row without content, so that resending its id does not restore it.
@@ -30,6 +31,7 @@ create table messages (
   unique (conversation_id, sequence_number)
 );
 create index on messages (sender_id);
+create index on messages (recipient_id) where recipient_id is not null;
 create index on messages (image_id) where image_id is not null;
 create index on messages (recipient_id, conversation_id) where read_at is null and deleted_at is null;
 create index on messages (conversation_id) where deleted_at is not null;

@@ -8,6 +8,7 @@ create table notification_preferences (
   are_messages_enabled boolean not null,
   reminder_lead_minutes integer not null check (reminder_lead_minutes > 0)
 );
+create index on notification_preferences (user_id) where are_promotions_enabled;
 
 -- A token belongs to whoever is signed in on the device, so it ends with the auth session.
 create table device_tokens (

@@ -12,6 +12,12 @@ create table activation_codes (
 );
 create index on activation_codes (user_id);
 
+-- Redeeming a code merges two accounts, which looks up every reference to a user.
+create index on activation_codes (issuer_id);
+create index on audit_entries (actor_id);
+create index on appointments (provider_id);
+create index on appointment_slots (provider_id);
+
 create table activation_attempts (
   user_id uuid primary key references users,
   attempt_count integer not null,
