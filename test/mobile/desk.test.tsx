@@ -141,3 +141,26 @@ test('a sent promotion appears in the history', async () => {
 
   expect(await screen.findByText('Today 10:00 · Carla · pushed to 0 members')).toBeOnTheScreen();
 });
+
+test('a declined withdrawal shows its reply on the order', async () => {
+  const member = await server.createMember();
+  const order = await server.buyPlans(member, [await server.createClassPack()]);
+  await server.callApi(member, 'POST', `/orders/${order.id}/withdrawal`, { reason: 'Moving away' });
+  await openDesk('/desk/refunds');
+
+  await press(/^Order \d+, Marta Vidal/);
+  await press('Decline');
+  await fillField('Your reply', 'The pack is used up.');
+  await press('Decline request');
+
+  expect(await screen.findByText(/Reply: The pack is used up/)).toBeOnTheScreen();
+});
+
+test("a removed slot leaves the day's list", async () => {
+  await server.createAppointmentSlot({ startsAt: '2027-01-11T12:00:00+01:00' });
+  await openDesk('/desk/slots');
+
+  await press("Remove Ana's massage slot at 12:00");
+
+  expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+});

@@ -102,3 +102,75 @@ test('a substitute takes over one week of a series', async () => {
 
   expect(await screen.findByText('Mon 18 Jan 19:00 · Studio 1 · Carla')).toBeOnTheScreen();
 });
+
+test('a new shift appears in the planner', async () => {
+  await server.createTrainer();
+  await renderApp(await server.createStaff(), { path: '/desk/shifts' });
+
+  await press('Add a shift');
+  await selectOption('Employee', 'Ana Ruiz');
+  await pickDateTime('Start', '15:00');
+  await pickDateTime('End', '20:00');
+  await press('Add shift');
+
+  expect(await screen.findByRole('button', { name: 'Ana Ruiz, 15:00–20:00' })).toBeOnTheScreen();
+});
+
+test('an edited shift shows its new end in the planner', async () => {
+  await server.createShift(await server.createTrainer(), { plannedStartsAt: '2027-01-11T15:00:00+01:00' });
+  await renderApp(await server.createStaff(), { path: '/desk/shifts' });
+
+  await press('Ana Ruiz, 15:00–19:00');
+  await pickDateTime('End', '21:00');
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Ana Ruiz, 15:00–21:00' })).toBeOnTheScreen();
+});
+
+test('a removed shift leaves the planner', async () => {
+  await server.createShift(await server.createTrainer(), { plannedStartsAt: '2027-01-11T15:00:00+01:00' });
+  await renderApp(await server.createStaff(), { path: '/desk/shifts' });
+
+  await press('Ana Ruiz, 15:00–19:00');
+  await press('Remove shift');
+  await press('Remove');
+
+  expect(await screen.findByText('No shifts this day')).toBeOnTheScreen();
+});
+
+test('a new closure states the classes that it cancels, then appears in the list', async () => {
+  await server.createSession({ startsAt: '2027-01-13T19:00:00+01:00' });
+  await renderApp(await server.createStaff(), { path: '/desk/timetable/closures' });
+
+  await press('Add a closure');
+  await pickDateTime('First day', '2027-01-13');
+  await pickDateTime('Last day', '2027-01-14');
+  await fillField('Reason', 'New flooring');
+  await press('Add closure');
+  await screen.findByText(/^1 class will be cancelled/);
+  await press('Close the gym');
+
+  expect(await screen.findByText('13 Jan – 14 Jan 2027')).toBeOnTheScreen();
+});
+
+test('a removed closure leaves the list', async () => {
+  const staff = await server.createStaff();
+  await server.addClosure(staff, '2027-01-13');
+  await renderApp(staff, { path: '/desk/timetable/closures' });
+
+  await press(/^Remove /);
+  await press('Remove closure');
+
+  expect(await screen.findByText('No closures planned')).toBeOnTheScreen();
+});
+
+test('a new room appears in the list', async () => {
+  await renderApp(await server.createOwner(), { path: '/owner/rooms' });
+
+  await press('Add a room');
+  await fillField('Name', 'Loft');
+  await fillField('Spots', '12');
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Loft, 12 spots by default' })).toBeOnTheScreen();
+});

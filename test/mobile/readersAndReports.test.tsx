@@ -5,7 +5,7 @@ import { server } from './support/serverProcess';
 
 test('adding a reader shows a key that the server accepts', async () => {
   await renderApp(await server.createOwner(), { path: '/owner/readers' });
-  await press('Add reader');
+  await press('Add a reader');
   await fillField('Name', 'Side door');
 
   await press('Create key');

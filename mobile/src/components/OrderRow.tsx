@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { Thumbnail } from './Artwork';
 import { getOrderStatusTag, summarizeOrderItems } from './orderText';
 
@@ -31,6 +32,7 @@ interface OrderRowProps {
 
 export function OrderRow({ order, basePath, buyerName }: OrderRowProps): ReactNode {
   const { today } = useGymNow();
+  const isLargeText = useIsLargeText();
   const [firstItem] = order.items;
   const status = getOrderStatusTag(order);
   const summary = summarizeOrderItems(order);
@@ -44,8 +46,8 @@ export function OrderRow({ order, basePath, buyerName }: OrderRowProps): ReactNo
     >
       {firstItem && <Thumbnail subject={firstItem} size={56} />}
       <View style={styles.text}>
-        <View style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
+        <View style={!isLargeText && styles.heading}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!isLargeText && styles.text}>
             {buyerName ?? summary}
           </Text>
           <Text variant="figure">{price}</Text>

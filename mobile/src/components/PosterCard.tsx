@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { radii, spacing } from '../ui/tokens';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { Artwork } from './Artwork';
 
 interface PosterCardProps {
@@ -16,11 +17,14 @@ interface PosterCardProps {
 
 /** Artwork above a title and one figure: the head of a staff screen. */
 export function PosterCard({ subject, title, detail, figure, figureLabel }: PosterCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const figureAlign = isLargeText ? undefined : 'right';
+
   return (
     <Card style={styles.card}>
       <Artwork subject={subject} style={styles.artwork} />
-      <View style={styles.caption}>
-        <View style={styles.text}>
+      <View style={[styles.caption, !isLargeText && styles.inline]}>
+        <View style={!isLargeText && styles.text}>
           <Text variant="headline" role="heading">
             {title}
           </Text>
@@ -29,10 +33,10 @@ export function PosterCard({ subject, title, detail, figure, figureLabel }: Post
           </Text>
         </View>
         <View accessible aria-label={`${figureLabel}: ${figure}`}>
-          <Text variant="headline" align="right">
+          <Text variant="headline" align={figureAlign}>
             {figure}
           </Text>
-          <Text variant="label" color="textSecondary" align="right">
+          <Text variant="label" color="textSecondary" align={figureAlign}>
             {figureLabel}
           </Text>
         </View>
@@ -44,6 +48,7 @@ export function PosterCard({ subject, title, detail, figure, figureLabel }: Post
 const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: radii.hero, overflow: 'hidden' },
   artwork: { height: 112 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  caption: { gap: spacing.md, padding: spacing.lg },
+  inline: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useTheme } from '../ui/theme';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { useIsCompact } from '../ui/useIsCompact';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { Thumbnail } from './Artwork';
 
 interface StaffSessionRowProps {
@@ -28,7 +29,13 @@ export function StaffSessionRow({
 }: StaffSessionRowProps): ReactNode {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const startTime = formatClockTime(startsAt);
+  const time = (
+    <Text variant="figure" style={styles.time}>
+      {startTime}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -36,11 +43,10 @@ export function StaffSessionRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Text variant="figure" style={styles.time}>
-        {startTime}
-      </Text>
+      {!isLargeText && time}
       {!isCompact && <Thumbnail subject={classType} size={52} />}
       <View style={styles.text}>
+        {isLargeText && time}
         <Text variant="name" style={isCancelled && styles.cancelled}>
           {classType.name}
         </Text>

@@ -51,6 +51,12 @@ const states = [
   },
   { state: 'member-detail', arrange: openMember('credits'), expectedText: 'Bookings' },
   { state: 'member-history', arrange: openMember('credits'), act: scrollTo('Credit history') },
+  { state: 'member-past-classes', arrange: openMember('credits', '/past-classes'), expectedText: 'Attended' },
+  {
+    state: 'member-credit-history',
+    arrange: openMember('credits', '/credit-history'),
+    expectedText: 'Opening balance',
+  },
   { state: 'member-expired', arrange: openMember('expired'), expectedText: 'Refused at the door' },
   {
     state: 'member-without-app',

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useGetAuditLogInfiniteQuery } from '../../api/reportApi';
 import { Avatar } from '../../components/Avatar';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { formatDayAndTime, formatFullName } from '../../format';
 import { useGymNow } from '../../hooks/useGymNow';
 import { ChipTabs } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Initials } from '../../ui/Initials';
-import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -55,23 +54,18 @@ export function AuditLogScreen(): ReactNode {
   return (
     <Screen title="Audit log">
       <ChipTabs tabs={FILTERS} value={filter} onChange={setFilter} />
-      <QueryView query={{ ...query, data: query.currentData }} skeleton={<SkeletonRows leading="avatar" />}>
-        {({ pages }) => (
-          <List
-            items={pages.flatMap((page) => page.items)}
-            renderItem={(entry) => <AuditRow entry={entry} />}
-            empty={
-              <EmptyState
-                artworkName="class-generic"
-                title="Nothing logged yet"
-                message="What staff change in money, credits, memberships, accounts, shifts and settings appears here."
-              />
-            }
-            onRefresh={query.refetch}
-            paging={query}
+      <PagedList
+        query={{ ...query, data: query.currentData }}
+        skeleton={<SkeletonRows leading="avatar" />}
+        renderItem={(entry) => <AuditRow entry={entry} />}
+        empty={
+          <EmptyState
+            artworkName="class-generic"
+            title="Nothing logged yet"
+            message="What staff change in money, credits, memberships, accounts, shifts and settings appears here."
           />
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { toApiError } from '../../api/apiError';
 import { useSavePlanMutation } from '../../api/catalogueApi';
 import { ArtworkField } from '../../components/ArtworkField';
+import { FieldColumns } from '../../components/FieldColumns';
 import { FormFooter } from '../../components/FormFooter';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { TextField } from '../../ui/form/TextField';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { useShowToast } from '../../ui/Toast';
-import { spacing } from '../../ui/tokens';
 import { planFormSchema, type PlanFormValues } from './planFormValues';
 import { PlanKindFields } from './PlanKindFields';
 
@@ -55,14 +54,10 @@ export function PlanForm({ planId, initialValues, submitTitle, children }: PlanF
           {...form.bindField('artwork')}
         />
         <TextField label="Name" {...form.bindField('name')} />
-        <View style={styles.columns}>
-          <View style={styles.column}>
-            <TextField label="Price in €" hint="VAT included" inputMode="decimal" {...form.bindField('priceCents')} />
-          </View>
-          <View style={styles.column}>
-            <TextField label="VAT %" inputMode="decimal" {...form.bindField('vatBasisPoints')} />
-          </View>
-        </View>
+        <FieldColumns>
+          <TextField label="Price in €" hint="VAT included" inputMode="decimal" {...form.bindField('priceCents')} />
+          <TextField label="VAT %" inputMode="decimal" {...form.bindField('vatBasisPoints')} />
+        </FieldColumns>
         <PlanKindFields form={form} />
         <TextField label="Description" multiline {...form.bindField('description')} />
         {children}
@@ -71,8 +66,3 @@ export function PlanForm({ planId, initialValues, submitTitle, children }: PlanF
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
-});

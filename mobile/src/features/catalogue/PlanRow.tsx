@@ -8,6 +8,7 @@ import { formatCount } from '../../format';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 function describePlan({ kind, durationDays, creditCount, hasUnlimitedClasses, stockCount }: CataloguePlan): string {
   const duration = durationDays === null ? 'no expiry' : formatCount(durationDays, 'day');
@@ -28,6 +29,7 @@ function describePlan({ kind, durationDays, creditCount, hasUnlimitedClasses, st
 }
 
 export function PlanRow({ plan }: { plan: CataloguePlan }): ReactNode {
+  const isLargeText = useIsLargeText();
   const details = describePlan(plan);
   const price = formatPrice(plan.priceCents);
 
@@ -43,8 +45,9 @@ export function PlanRow({ plan }: { plan: CataloguePlan }): ReactNode {
         <Text variant="detail" color={plan.stockCount === 0 ? 'warning' : 'textSecondary'}>
           {details}
         </Text>
+        {isLargeText && <Text variant="figure">{price}</Text>}
       </View>
-      <Text variant="figure">{price}</Text>
+      {!isLargeText && <Text variant="figure">{price}</Text>}
     </Touchable>
   );
 }

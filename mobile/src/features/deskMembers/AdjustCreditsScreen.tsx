@@ -81,6 +81,7 @@ function CreditAdjustmentForm({ member }: { member: MemberDetail }): ReactNode {
         {!isRemoval && (
           <DateTimeField
             label="Valid until"
+            isClearable
             hint="Without a date they never expire."
             mode="date"
             initialValue={today}

@@ -66,6 +66,7 @@ export function MemberForm({ member, header, submitTitle, onSubmit }: MemberForm
         />
         <DateTimeField
           label="Date of birth"
+          isClearable
           hint="To check the minimum age."
           mode="date"
           initialValue="1985-01-01"

@@ -5,8 +5,13 @@ import { Avatar } from '../../components/Avatar';
 import { formatFullName } from '../../format';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
+
+const MAX_HEADLINE_NAME_LENGTH = 24;
 
 export function MemberHeader({ member }: { member: MemberDetail }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const name = formatFullName(member);
   const details = [
     `No. ${member.memberNumber}`,
     member.role !== 'member' && member.role,
@@ -15,10 +20,10 @@ export function MemberHeader({ member }: { member: MemberDetail }): ReactNode {
 
   return (
     <View style={styles.header}>
-      <Avatar person={member} size={60} />
+      {!isLargeText && <Avatar person={member} size={60} />}
       <View style={styles.text}>
-        <Text variant="headline" role="heading">
-          {formatFullName(member)}
+        <Text variant={name.length > MAX_HEADLINE_NAME_LENGTH ? 'section' : 'headline'} role="heading">
+          {name}
         </Text>
         <Text variant="detail" color="textSecondary">
           {details.filter(Boolean).join(' · ')}

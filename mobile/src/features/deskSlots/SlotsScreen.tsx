@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useGetSlotDayQuery } from '../../api/deskSlotApi';
 import { PlanningStrip } from '../../components/PlanningStrip';
@@ -41,6 +42,7 @@ function SlotDayBody({ date }: { date: string }): ReactNode {
                 </RowList>
               </Section>
               <Section title="Unbooked slots" detail={formatCount(slots.length, 'slot')}>
+                {slots.length === 0 && <Text color="textSecondary">Every slot of this day is booked.</Text>}
                 <RowList>
                   {slots.map((slot) => (
                     <FreeSlotRow key={slot.id} slot={slot} />
@@ -72,6 +74,7 @@ export function SlotsScreen(): ReactNode {
       <Footer>
         <Button
           title="Publish slots"
+          icon={Plus}
           onPress={() => router.push({ pathname: '/desk/slots/new', params: { date: date < today ? today : date } })}
         />
       </Footer>

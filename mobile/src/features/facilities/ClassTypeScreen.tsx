@@ -9,6 +9,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { TextField } from '../../ui/form/TextField';
 import { ScrollBody } from '../../ui/ScrollBody';
+import { useShowToast } from '../../ui/Toast';
 import { ArchiveSwitch } from './ArchiveSwitch';
 import { FacilityEditor } from './FacilityEditor';
 
@@ -22,6 +23,7 @@ const NEW_CLASS_TYPE: SaveClassTypeRequest = {
 
 function ClassTypeForm({ classType }: { classType: Facilities['classTypes'][number] | undefined }): ReactNode {
   const [id] = useState(() => classType?.id ?? randomUUID());
+  const showToast = useShowToast();
   const [saveClassType] = useSaveClassTypeMutation();
 
   const form = useForm<SaveClassTypeRequest, SaveClassTypeRequest>({
@@ -29,6 +31,7 @@ function ClassTypeForm({ classType }: { classType: Facilities['classTypes'][numb
     schema: saveClassTypeRequestSchema,
     async onSubmit(request) {
       await saveClassType({ id, ...request }).unwrap();
+      showToast({ tone: 'success', message: `${request.name} is saved` });
       router.back();
     },
   });
@@ -38,7 +41,7 @@ function ClassTypeForm({ classType }: { classType: Facilities['classTypes'][numb
     <>
       <ScrollBody>
         <ArtworkField
-          label="Artwork"
+          label="Picture"
           category="class"
           value={form.values}
           onChange={({ artworkName, imageId }) =>

@@ -10,6 +10,7 @@ import { wholeNumberTextSchema } from '../../ui/form/wholeNumberTextSchema';
 import { TextField } from '../../ui/form/TextField';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
+import { useShowToast } from '../../ui/Toast';
 import { ArchiveSwitch } from './ArchiveSwitch';
 import { FacilityEditor } from './FacilityEditor';
 
@@ -17,6 +18,7 @@ const formSchema = saveRoomRequestSchema.extend({ defaultCapacity: wholeNumberTe
 
 function RoomForm({ room }: { room: Facilities['rooms'][number] | undefined }): ReactNode {
   const [id] = useState(() => room?.id ?? randomUUID());
+  const showToast = useShowToast();
   const [saveRoom] = useSaveRoomMutation();
 
   const form = useForm({
@@ -28,6 +30,7 @@ function RoomForm({ room }: { room: Facilities['rooms'][number] | undefined }): 
     schema: formSchema,
     async onSubmit(request) {
       await saveRoom({ id, ...request }).unwrap();
+      showToast({ tone: 'success', message: `${request.name} is saved` });
       router.back();
     },
   });

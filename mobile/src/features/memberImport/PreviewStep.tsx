@@ -115,7 +115,7 @@ function PreviewBody({
         ) : null}
         <View style={styles.actions}>
           <Button
-            title={`Import ${formatCount(preview.newCount, 'member')}`}
+            title={obstacle ? 'Import members' : `Import ${formatCount(preview.newCount, 'member')}`}
             onPress={() => runAction(start)}
             isDisabled={obstacle !== null || isStale}
             isPending={isLoading}

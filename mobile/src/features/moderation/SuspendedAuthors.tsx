@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useGetSuspendedAuthorsInfiniteQuery } from '../../api/moderationApi';
 import { Avatar } from '../../components/Avatar';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { formatFullName } from '../../format';
 import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { SuspensionButton } from './SuspensionButton';
@@ -13,28 +12,23 @@ export function SuspendedAuthors(): ReactNode {
   const query = useGetSuspendedAuthorsInfiniteQuery();
 
   return (
-    <QueryView query={query} skeleton={<SkeletonRows leading="avatar" />}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap((page) => page.items)}
-          renderItem={(author) => (
-            <Row
-              leading={<Avatar person={author} />}
-              title={formatFullName(author)}
-              trailing={<SuspensionButton author={author} isSuspended />}
-            />
-          )}
-          empty={
-            <EmptyState
-              artworkName="class-boxing"
-              title="Nobody is suspended"
-              message="Members whose posting you suspend are listed here."
-            />
-          }
-          onRefresh={query.refetch}
-          paging={query}
+    <PagedList
+      query={query}
+      skeleton={<SkeletonRows leading="avatar" />}
+      renderItem={(author) => (
+        <Row
+          leading={<Avatar person={author} />}
+          title={formatFullName(author)}
+          trailing={<SuspensionButton author={author} isSuspended />}
         />
       )}
-    </QueryView>
+      empty={
+        <EmptyState
+          artworkName="class-boxing"
+          title="Nobody is suspended"
+          message="Members whose posting you suspend are listed here."
+        />
+      }
+    />
   );
 }

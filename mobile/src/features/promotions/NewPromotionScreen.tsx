@@ -26,6 +26,7 @@ import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 const DESTINATION_OPTIONS: Option<PromotionDestination>[] = [
   { value: 'memberships', title: 'Shop: memberships' },
@@ -61,13 +62,14 @@ function PromotionForm({ pushRecipientCount }: { pushRecipientCount: number }): 
     },
   });
   useDiscardGuard(form);
+  const isLargeText = useIsLargeText();
 
   return (
     <>
       <ScrollBody>
-        <Card accessible style={styles.audience}>
+        <Card accessible style={!isLargeText && styles.audience}>
           <Text variant="hero">{pushRecipientCount}</Text>
-          <Text variant="detail" color="textSecondary" style={styles.audienceText}>
+          <Text variant="detail" color="textSecondary" style={!isLargeText && styles.audienceText}>
             <Text variant="detailStrong">
               {pushRecipientCount === 1 ? 'member gets the push.' : 'members get the push.'}
             </Text>{' '}

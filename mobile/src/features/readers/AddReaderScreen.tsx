@@ -8,7 +8,7 @@ export function AddReaderScreen(): ReactNode {
   const [addedReader, setAddedReader] = useState<AddedReader | null>(null);
 
   return (
-    <Screen title="Add reader">
+    <Screen title="New reader">
       {addedReader ? <ReaderKey reader={addedReader} /> : <ReaderForm onAdded={setAddedReader} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { READER_HEARTBEAT_INTERVAL_MS, type Reader } from '@gym/contract/door';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGetReadersQuery } from '../../api/doorApi';
 import { QueryView } from '../../components/QueryView';
@@ -50,7 +51,7 @@ export function ReadersScreen(): ReactNode {
               onRefresh={query.refetch}
             />
             <Footer>
-              <Button title="Add reader" onPress={() => router.push('/owner/readers/new')} />
+              <Button title="Add a reader" icon={Plus} onPress={() => router.push('/owner/readers/new')} />
             </Footer>
           </>
         )}

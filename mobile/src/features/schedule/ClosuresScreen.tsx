@@ -16,11 +16,13 @@ import { Screen } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 function ClosureRow({ closure: { id, startsOn, endsOn, reason } }: { closure: Closure }): ReactNode {
   const confirm = useConfirm();
   const runAction = useRunAction();
   const [deleteClosure, { isLoading }] = useDeleteClosureMutation();
+  const isLargeText = useIsLargeText();
   const dates = startsOn === endsOn ? formatDate(startsOn) : `${formatDate(startsOn, 'd MMM')} – ${formatDate(endsOn)}`;
 
   async function handleRemove(): Promise<void> {
@@ -40,8 +42,8 @@ function ClosureRow({ closure: { id, startsOn, endsOn, reason } }: { closure: Cl
   }
 
   return (
-    <View style={styles.row}>
-      <View accessible style={styles.text}>
+    <View style={[styles.row, isLargeText && styles.stacked]}>
+      <View accessible style={!isLargeText && styles.text}>
         <Text variant="section">{dates}</Text>
         <Text variant="detail" color="textSecondary">
           {reason}
@@ -89,5 +91,6 @@ export function ClosuresScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   text: { flex: 1 },
 });

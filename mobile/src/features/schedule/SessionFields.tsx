@@ -1,6 +1,6 @@
 import type { PlanningOptions } from '@gym/contract/planning';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FieldColumns } from '../../components/FieldColumns';
 import { PosterCard } from '../../components/PosterCard';
 import { formatDate, formatFullName } from '../../format';
 import type { Form } from '../../hooks/useForm';
@@ -8,7 +8,6 @@ import { useGymNow } from '../../hooks/useGymNow';
 import { DateTimeField } from '../../ui/form/DateTimeField';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
-import { spacing } from '../../ui/tokens';
 import type { SessionValues } from './sessionForm';
 
 const DEFAULT_ARTWORK = { artworkName: 'class-generic', imageId: null } as const;
@@ -53,22 +52,11 @@ export function SessionFields({ bindField, options, onRoomChange }: SessionField
         {...bindField('roomId')}
         onChange={onRoomChange}
       />
-      <View style={styles.numbers}>
-        <View style={styles.number}>
-          <TextField label="Minutes" inputMode="numeric" {...bindField('durationMinutes')} />
-        </View>
-        <View style={styles.number}>
-          <TextField label="Spots" inputMode="numeric" {...bindField('capacity')} />
-        </View>
-        <View style={styles.number}>
-          <TextField label="Credits" inputMode="numeric" {...bindField('creditCost')} />
-        </View>
-      </View>
+      <FieldColumns>
+        <TextField label="Minutes" inputMode="numeric" {...bindField('durationMinutes')} />
+        <TextField label="Spots" inputMode="numeric" {...bindField('capacity')} />
+        <TextField label="Credits" inputMode="numeric" {...bindField('creditCost')} />
+      </FieldColumns>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  numbers: { flexDirection: 'row', gap: spacing.sm },
-  number: { flex: 1 },
-});

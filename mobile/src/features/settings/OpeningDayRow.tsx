@@ -7,6 +7,7 @@ import { SwitchField } from '../../ui/form/SwitchField';
 import { Text } from '../../ui/Text';
 import { BUTTON_HEIGHT, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 export type DayHours = Omit<OpeningHours[number], 'weekday'>;
 
@@ -33,6 +34,7 @@ export function OpeningDayRow({
   onChange,
   onCopyToAllDays,
 }: OpeningDayRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const hoursText = hours ? `${hours.opensAt}–${hours.closesAt}` : 'Closed';
   const isInvalid = hours !== undefined && hours.closesAt <= hours.opensAt;
   const validColor = hours ? 'text' : 'textSecondary';
@@ -43,7 +45,7 @@ export function OpeningDayRow({
         label={`${dayName}, ${hoursText}`}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        style={styles.summary}
+        style={[styles.summary, !isLargeText && styles.inline]}
       >
         <Text variant="name">{dayName}</Text>
         <Text variant="figure" color={isInvalid ? 'danger' : validColor}>
@@ -90,13 +92,7 @@ export function OpeningDayRow({
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    minHeight: BUTTON_HEIGHT,
-  },
+  summary: { minHeight: BUTTON_HEIGHT, paddingVertical: spacing.sm },
+  inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   editor: { gap: spacing.sm, paddingBottom: spacing.lg },
 });

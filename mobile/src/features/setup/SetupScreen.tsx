@@ -28,23 +28,30 @@ function StepMarker({ stepNumber, isDone }: { stepNumber: number; isDone: boolea
   );
 }
 
+function OwnerLinks(): ReactNode {
+  return (
+    <RowGroup>
+      <Row icon={ChartColumn} title="Reports" onPress={() => router.push('/desk/reports')} />
+      <Row icon={SlidersHorizontal} title="Rules and limits" onPress={() => router.push('/owner/settings/rules')} />
+      <Row icon={ScrollText} title="Audit log" onPress={() => router.push('/owner/audit')} />
+    </RowGroup>
+  );
+}
+
 function SetupChecklist({ progress }: { progress: SetupProgress }): ReactNode {
   const steps = getSetupSteps(progress);
   const doneCount = steps.filter((step) => step.isDone).length;
+  const isSetUp = doneCount === steps.length;
 
   return (
     <>
       <ProgressCard
         label={progress.gymName}
         figure={`${doneCount}/${steps.length}`}
-        caption={doneCount === steps.length ? 'ready to open' : 'steps done'}
+        caption={isSetUp ? 'ready to open' : 'steps done'}
         fraction={doneCount / steps.length}
       />
-      <RowGroup>
-        <Row icon={ChartColumn} title="Reports" onPress={() => router.push('/desk/reports')} />
-        <Row icon={SlidersHorizontal} title="Rules and limits" onPress={() => router.push('/owner/settings/rules')} />
-        <Row icon={ScrollText} title="Audit log" onPress={() => router.push('/owner/audit')} />
-      </RowGroup>
+      {isSetUp && <OwnerLinks />}
       <Section title="Checklist">
         <RowList>
           {steps.map(({ title, path, isDone, purpose, result }, index) => (
@@ -59,6 +66,7 @@ function SetupChecklist({ progress }: { progress: SetupProgress }): ReactNode {
           ))}
         </RowList>
       </Section>
+      {!isSetUp && <OwnerLinks />}
     </>
   );
 }

@@ -57,6 +57,7 @@ export function CorrectionForm({ record: { shift, corrections } }: { record: Shi
         <DateTimeField label="Clock-in" mode="time" initialValue={clockTime} {...form.bindField('clockInTime')} />
         <DateTimeField
           label="Clock-out"
+          isClearable
           mode="time"
           initialValue={clockTime}
           hint={form.values.clockOutTime ? undefined : 'Leave empty if they are still working.'}

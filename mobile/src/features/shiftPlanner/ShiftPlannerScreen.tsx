@@ -15,7 +15,6 @@ import { Footer } from '../../ui/Footer';
 import { Row, RowGroup, RowList } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
-import { Section } from '../../ui/Section';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Tag } from '../../ui/Tag';
 import { SHIFT_STATUS_TAGS } from './shiftStatusTags';
@@ -51,6 +50,18 @@ function PlanDay({
 
   return (
     <ScrollBody onRefresh={refetch}>
+      {shiftsToCorrect.length > 0 && (
+        <RowGroup>
+          {shiftsToCorrect.map((shift) => (
+            <PlannerRow
+              key={shift.id}
+              shift={shift}
+              subtitle={`${formatDay(shift.plannedStartsAt, today)} · ${shift.status === 'missed' ? 'No clock-in' : 'No clock-out'}`}
+              trailing={<Tag title="To correct" tone="warning" />}
+            />
+          ))}
+        </RowGroup>
+      )}
       {shifts.length === 0 && (
         <EmptyState artworkName="class-strength" title="No shifts this day" message="Add one, once or every week." />
       )}
@@ -64,19 +75,6 @@ function PlanDay({
           />
         ))}
       </RowList>
-      {shiftsToCorrect.length > 0 && (
-        <Section title="To correct">
-          <RowGroup>
-            {shiftsToCorrect.map((shift) => (
-              <PlannerRow
-                key={shift.id}
-                shift={shift}
-                subtitle={`${formatDay(shift.plannedStartsAt, today)} · ${shift.status === 'missed' ? 'No clock-in' : 'No clock-out'}`}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
     </ScrollBody>
   );
 }

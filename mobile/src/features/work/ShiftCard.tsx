@@ -7,6 +7,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useTheme, type ColorName } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 interface ShiftCardProps {
   shift: Shift;
@@ -20,6 +21,7 @@ interface ShiftCardProps {
 /** The frame of the shift that the employee acts on next. */
 export function ShiftCard({ shift, icon: Icon, status, statusColor, figure, children }: ShiftCardProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
@@ -29,9 +31,9 @@ export function ShiftCard({ shift, icon: Icon, status, statusColor, figure, chil
           {status}
         </Text>
       </View>
-      <View style={styles.figures}>
+      <View style={!isLargeText && styles.figures}>
         <Text variant="hero">{figure}</Text>
-        <Text variant="detail" color="textSecondary" align="right">
+        <Text variant="detail" color="textSecondary" align={isLargeText ? undefined : 'right'}>
           Planned{'\n'}
           {formatPlannedTimes(shift)}
         </Text>
