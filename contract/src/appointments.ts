@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { artworkNameSchema, gymDateSchema, gymTimeSchema, idSchema, personSchema } from './common.ts';
+import { localTimeSchema, planningDateSchema } from './planning.ts';
 
 export const serviceKindSchema = z.enum(['massage', 'nutrition']);
 export type ServiceKind = z.infer<typeof serviceKindSchema>;
@@ -38,13 +39,6 @@ export type AppointmentDetail = z.infer<typeof appointmentDetailSchema>;
 
 export const scheduleAppointmentRequestSchema = z.object({ slotId: idSchema });
 
-const slotDateSchema = z.iso
-  .date('Choose a date')
-  .refine((date) => date >= '2000-01-01' && date < '2100-01-01', 'Choose a date');
-const slotClockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time');
-
-export const slotDayQuerySchema = z.object({ date: slotDateSchema });
-
 /** One day at the front desk. */
 export const slotDaySchema = z.object({
   date: gymDateSchema,
@@ -61,9 +55,9 @@ export const publishSlotsRequestSchema = z
   .object({
     kind: serviceKindSchema,
     providerId: z.uuid('Choose who gives it').toLowerCase(),
-    date: slotDateSchema,
-    startTime: slotClockTimeSchema,
-    endTime: slotClockTimeSchema,
+    date: planningDateSchema,
+    startTime: localTimeSchema,
+    endTime: localTimeSchema,
     durationMinutes: z.int().min(15).max(240),
     intervalMinutes: z.int().min(15).max(240),
     weekCount: z.int().min(1).max(12),

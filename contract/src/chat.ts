@@ -42,7 +42,7 @@ export const sendMessageRequestSchema = z
   .refine(({ text, imageId }) => text !== '' || imageId !== null, { path: ['text'], error: 'Write a message' });
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 
-export const markReadRequestSchema = z.object({ sequenceNumber: z.int32().min(1) });
+export const markMessagesReadRequestSchema = z.object({ sequenceNumber: z.int32().min(1) });
 
 /** Why the reader cannot write to the peer. Each is also the error code of a refused message. */
 const messagingRestrictionSchema = z.enum([

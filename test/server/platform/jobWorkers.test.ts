@@ -1,17 +1,11 @@
 import { createNotifications } from '@gym/server/features/notifications/createNotifications';
-import { startJobQueue, startJobWorkers } from '@gym/server/jobs/jobQueue';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createMember } from '../../factories/users.ts';
 import { database, dependencies } from '../../testServer.ts';
+import { startWorkers } from '../resilience/support/jobWorkers.ts';
 
 const POLL_OPTIONS = { timeout: 30_000 };
-
-async function startWorkers() {
-  const jobQueue = await startJobQueue(dependencies.databaseUrl, dependencies.logger);
-  onTestFinished(() => jobQueue.stop());
-  await startJobWorkers({ ...dependencies, jobQueue });
-}
 
 function enqueuePush(user) {
   const notification = { userId: user.id, workflow: 'waitlist-promoted', title: 'You are in', body: 'Yoga', path: '/' };

@@ -13,7 +13,7 @@ import { getServices } from '../../store/services';
 import { applySessionCounts } from './applySessionCounts';
 import { openLiveSocket } from './openLiveSocket';
 
-function connect(dispatch: AppDispatch): () => void {
+function startLiveConnection(dispatch: AppDispatch): () => void {
   const { apiUrl, tokenStore } = getServices(dispatch);
   let hasDisconnected = false;
 
@@ -61,5 +61,8 @@ export function useLiveConnection(): void {
   const isOnline = useIsOnline();
   const isInForeground = useIsInForeground();
 
-  useEffect(() => (isOnline && isInForeground ? connect(dispatch) : undefined), [dispatch, isOnline, isInForeground]);
+  useEffect(
+    () => (isOnline && isInForeground ? startLiveConnection(dispatch) : undefined),
+    [dispatch, isOnline, isInForeground],
+  );
 }

@@ -25,12 +25,12 @@ function CheckoutContent({ shop: { plans, pendingOrderId } }: { shop: Shop }): R
   const { CardField } = useDependencies().cardInput;
   const isOnline = useIsOnline();
   const cart = useCart(plans);
-  const { orderId, isCardComplete, isPaying, error, onCardChange, pay } = usePayment(cart);
+  const { orderId, isCardComplete, isPaying, error, onCardChange, submitPayment } = usePayment(cart);
   if (cart.items.length === 0 && !orderId) {
     return <EmptyCart />;
   }
   if (cart.items.length === 0) {
-    // Only a paid order empties the cart. If `pay` has ended, the response to that payment was lost.
+    // Only a paid order empties the cart. If `submitPayment` has ended, the response to that payment was lost.
     return isPaying ? null : <Redirect href={`/checkout/${orderId}`} />;
   }
 
@@ -45,7 +45,7 @@ function CheckoutContent({ shop: { plans, pendingOrderId } }: { shop: Shop }): R
     icon: Lock,
     isPending: isPaying,
     isDisabled: !isOnline,
-    onPress: pay,
+    onPress: submitPayment,
   };
   if (!isPaying && pendingOrderId && !error?.isCardError) {
     notice = <PendingPaymentNotice />;

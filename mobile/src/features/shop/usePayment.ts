@@ -46,7 +46,7 @@ interface Payment {
   isPaying: boolean;
   error: PaymentError | null;
   onCardChange: (card: { isComplete: boolean }) => void;
-  pay: () => Promise<void>;
+  submitPayment: () => Promise<void>;
 }
 
 /** A failed payment stays on Checkout with its reason. Any other outcome opens the payment's own screen. */
@@ -100,7 +100,7 @@ export function usePayment(cart: Cart): Payment {
     return null;
   }
 
-  async function pay(): Promise<void> {
+  async function submitPayment(): Promise<void> {
     if (isPayingRef.current) {
       return;
     }
@@ -123,5 +123,5 @@ export function usePayment(cart: Cart): Payment {
     setError(null);
   }
 
-  return { orderId, isCardComplete, isPaying, error, onCardChange, pay };
+  return { orderId, isCardComplete, isPaying, error, onCardChange, submitPayment };
 }

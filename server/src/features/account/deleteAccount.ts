@@ -1,7 +1,7 @@
 import type { DeletionRequest } from '@gym/contract/account';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ConflictError, NotFoundError } from '../../http/errors.ts';
+import { ConflictError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { signOutAllDevices } from '../auth/authSessions.ts';
 import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts';
@@ -10,6 +10,7 @@ import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { deleteImages, deleteUserImages } from '../media/deleteImages.ts';
 import { lockOrdersOfUser } from '../orders/orderQueries.ts';
 import { eraseCommunityData } from '../posts/communityAccountData.ts';
+import { lockUserAndOwners } from '../team/lockUserAndOwners.ts';
 import { deleteIdentities } from './deleteIdentities.ts';
 import { endEmployment } from './endEmployment.ts';
 
@@ -42,25 +43,6 @@ interface AccountDeletion extends DeletionRequest {
   userId: string;
   /** The user, or an owner who acts on their request. */
   actorId: string;
-}
-
-/** Also locks the owners, so that two of them cannot delete their accounts at once. Resolves to false if already deleted. */
-async function lockDeletableUser(transaction: Transaction, userId: string): Promise<boolean> {
-  const users = await transaction
-    .selectFrom('users')
-    .select(['id', 'role', 'deletedAt', 'onboardedAt', 'suspendedAt'])
-    .where((eb) => eb('id', '=', userId).or('role', '=', 'owner'))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const user = users.find(({ id }) => id === userId);
-  if (!user) {
-    throw new NotFoundError('user', userId);
-  }
-  if (user.role === 'owner' && !users.some((other) => other !== user && other.onboardedAt && !other.suspendedAt)) {
-    throw new ConflictError('last_owner_undeletable', `user ${userId} is the last owner`);
-  }
-  return user.deletedAt === null;
 }
 
 async function eraseMessagesAndPhotos(
@@ -100,8 +82,12 @@ export function deleteAccount(
 ): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
     await lockOrdersOfUser(transaction, userId);
-    if (!(await lockDeletableUser(transaction, userId))) {
+    const { isDeleted, isLastOwner } = await lockUserAndOwners(transaction, userId);
+    if (isDeleted) {
       return;
+    }
+    if (isLastOwner) {
+      throw new ConflictError('last_owner_undeletable', `user ${userId} is the last owner`);
     }
     const now = dependencies.clock.now();
 

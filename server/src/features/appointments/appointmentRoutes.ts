@@ -5,12 +5,12 @@ import {
   publishedSlotsSchema,
   publishSlotsRequestSchema,
   scheduleAppointmentRequestSchema,
-  slotDayQuerySchema,
   slotDaySchema,
   slotsQuerySchema,
   slotsSchema,
 } from '@gym/contract/appointments';
 import { idParamsSchema } from '@gym/contract/common';
+import { dayQuerySchema } from '@gym/contract/planning';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { closeAppointment } from './closeAppointment.ts';
@@ -19,7 +19,7 @@ import { getSlotDay } from './getSlotDay.ts';
 import { deleteSlot, publishSlots } from './manageSlots.ts';
 import { scheduleAppointment } from './scheduleAppointment.ts';
 
-function registerMemberRoutes(server: Server, dependencies: Dependencies): void {
+function registerMemberAppointmentRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
     '/slots',
     { schema: { querystring: slotsQuerySchema, response: { 200: slotsSchema } } },
@@ -59,7 +59,7 @@ function registerStaffRoutes(server: Server, dependencies: Dependencies): void {
 
   server.get(
     '/desk/slots',
-    { config, schema: { querystring: slotDayQuerySchema, response: { 200: slotDaySchema } } },
+    { config, schema: { querystring: dayQuerySchema, response: { 200: slotDaySchema } } },
     ({ query }) => getSlotDay(dependencies, query.date),
   );
 
@@ -87,6 +87,6 @@ function registerStaffRoutes(server: Server, dependencies: Dependencies): void {
 }
 
 export function registerAppointmentRoutes(server: Server, dependencies: Dependencies): void {
-  registerMemberRoutes(server, dependencies);
+  registerMemberAppointmentRoutes(server, dependencies);
   registerStaffRoutes(server, dependencies);
 }

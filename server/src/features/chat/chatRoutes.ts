@@ -1,7 +1,7 @@
 import {
   conversationPageSchema,
   inboxQuerySchema,
-  markReadRequestSchema,
+  markMessagesReadRequestSchema,
   messageSchema,
   peerIdSchema,
   sendMessageRequestSchema,
@@ -43,7 +43,7 @@ function registerThreadRoutes(server: Server, dependencies: Dependencies, mailbo
 
   server.post(
     `/${mailbox}/:id/read`,
-    { config, schema: { params, body: markReadRequestSchema } },
+    { config, schema: { params, body: markMessagesReadRequestSchema } },
     async ({ actor, params, body }, reply) => {
       await markMessagesRead(dependencies, toChatSide(actor.id, mailbox, params.id), body.sequenceNumber);
       return reply.status(204).send();

@@ -1,13 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
+import type { DateRange } from '../../dateRange.ts';
 import type { DB } from '../../database/schema.ts';
-
-interface DateRange {
-  startsOn: string;
-  /** Inclusive. */
-  endsOn: string;
-}
 
 interface MembershipPeriod extends DateRange {
   planName: string;

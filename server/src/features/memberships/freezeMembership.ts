@@ -1,5 +1,6 @@
 import type { Freeze } from '@gym/contract/members';
 import { sql } from 'kysely';
+import { overlapsAnyRange } from '../../dateRange.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { countDaysBetween, formatDate } from '../../gymTime.ts';
 import { BadRequestError, ConflictError } from '../../http/errors.ts';
@@ -42,7 +43,7 @@ export function freezeMembership(
         field: 'startsOn',
       });
     }
-    if (freezes.some((other) => other.startsOn <= endsOn && startsOn <= other.endsOn)) {
+    if (overlapsAnyRange(freeze, freezes)) {
       throw new ConflictError('freeze_overlap', `range ${startsOn} to ${endsOn} overlaps a freeze of user ${userId}`);
     }
 

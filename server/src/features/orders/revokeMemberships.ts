@@ -1,11 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
+import type { DateRange } from '../../dateRange.ts';
 import { addDaysToDate, countDaysBetween } from '../../gymTime.ts';
-
-interface DateRange {
-  startsOn: string;
-  endsOn: string;
-}
 
 function getLaterDate(date: string, otherDate: string): string {
   return date > otherDate ? date : otherDate;

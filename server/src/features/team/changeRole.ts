@@ -4,6 +4,7 @@ import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { revokeActivationCodes } from '../activation/activationCodes.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { publishLiveEvent, publishUserDataChange } from '../live/publishLiveEvent.ts';
+import { lockUserAndOwners } from './lockUserAndOwners.ts';
 
 export function changeRole(
   { database, clock }: Dependencies,
@@ -12,26 +13,14 @@ export function changeRole(
   role: Role,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    // Locks every owner, so that two owners cannot demote each other at once.
-    const lockedUsers = await transaction
-      .selectFrom('users')
-      .select(['id', 'role', 'onboardedAt', 'suspendedAt'])
-      .where((eb) => eb('id', '=', userId).or('role', '=', 'owner'))
-      .where('deletedAt', 'is', null)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
-    const user = lockedUsers.find(({ id }) => id === userId);
-    if (!user) {
+    const user = await lockUserAndOwners(transaction, userId);
+    if (user.isDeleted) {
       throw new NotFoundError('user', userId);
     }
     if (user.role === role) {
       return;
     }
-    if (
-      user.role === 'owner' &&
-      !lockedUsers.some((other) => other !== user && other.onboardedAt && !other.suspendedAt)
-    ) {
+    if (user.isLastOwner) {
       throw new ConflictError('team_needs_owner', `user ${userId} is the last owner who can sign in`);
     }
 
@@ -45,8 +34,8 @@ export function changeRole(
       summary: `Changed the role from ${user.role} to ${role}`,
       createdAt: clock.now(),
     });
-    await publishUserDataChange(transaction, [user.id], ['me']);
-    await publishLiveEvent(transaction, { type: 'accessChanged', userId: user.id });
+    await publishUserDataChange(transaction, [userId], ['me']);
+    await publishLiveEvent(transaction, { type: 'accessChanged', userId });
     await publishLiveEvent(transaction, {
       type: 'dataChanged',
       topics: ['team', 'members', 'schedule'],

@@ -1,16 +1,8 @@
 import type { Transaction } from '../../../database/database.ts';
+import { overlapsAnyRange, type DateRange } from '../../../dateRange.ts';
 import { addDaysToDate, countDaysBetween } from '../../../gymTime.ts';
 import { getEntitlements } from '../../memberships/entitlements.ts';
 import type { AccountPair } from './accountPair.ts';
-
-interface DateRange {
-  startsOn: string;
-  endsOn: string;
-}
-
-function overlapsAny(range: DateRange, otherRanges: DateRange[]): boolean {
-  return otherRanges.some((other) => other.startsOn <= range.endsOn && range.startsOn <= other.endsOn);
-}
 
 /** The unused days of `period`, placed after `lastEndsOn`. */
 function appendUnusedDays(period: DateRange, lastEndsOn: string, today: string): DateRange {
@@ -36,7 +28,7 @@ export async function mergeMemberships(
     .orderBy('startsOn')
     .execute();
   for (const period of sourcePeriods) {
-    const isOverlapping = overlapsAny(period, mergedPeriods);
+    const isOverlapping = overlapsAnyRange(period, mergedPeriods);
     if (isOverlapping && period.endsOn < today) {
       // Used up; its order still records the purchase.
       await transaction.deleteFrom('memberships').where('id', '=', period.id).execute();
@@ -58,7 +50,7 @@ export async function mergeMemberships(
     .selectAll()
     .where('userId', '=', sourceId)
     .execute();
-  for (const freeze of sourceFreezes.filter((range) => overlapsAny(range, freezes))) {
+  for (const freeze of sourceFreezes.filter((range) => overlapsAnyRange(range, freezes))) {
     await transaction.deleteFrom('membershipFreezes').where('id', '=', freeze.id).execute();
   }
 }
