@@ -22,25 +22,28 @@ function getInvitationState(now: Date): RawBuilder<InvitationState> {
 }
 
 export async function getInvitationSummary({ database, clock }: Dependencies): Promise<InvitationSummary> {
-  const groups = await database
+  const members = database
     .selectFrom('users')
-    .leftJoin('activationInvitations', 'activationInvitations.userId', 'users.id')
-    .select((eb) => [
-      eb.case().when(isLinked()).then('linked').else(getInvitationState(clock.now())).end().as('state'),
-      eb.fn.countAll<number>().as('memberCount'),
-    ])
+    .select((eb) => eb.fn.countAll<number>().as('memberCount'))
     .where('role', '=', 'member')
     .where('deletedAt', 'is', null)
-    .where('suspendedAt', 'is', null)
-    .groupBy('state')
-    .execute();
+    .where('suspendedAt', 'is', null);
+  const [{ memberCount }, unlinkedGroups] = await Promise.all([
+    members.executeTakeFirstOrThrow(),
+    members
+      .leftJoin('activationInvitations', 'activationInvitations.userId', 'users.id')
+      .select(getInvitationState(clock.now()).as('state'))
+      .where((eb) => eb.not(isLinked()))
+      .groupBy('state')
+      .execute(),
+  ]);
 
-  function getCount(state: InvitationState | 'linked'): number {
-    return groups.find((group) => group.state === state)?.memberCount ?? 0;
+  function getCount(state: InvitationState): number {
+    return unlinkedGroups.find((group) => group.state === state)?.memberCount ?? 0;
   }
 
   return {
-    linkedCount: getCount('linked'),
+    linkedCount: memberCount - unlinkedGroups.reduce((unlinkedCount, group) => unlinkedCount + group.memberCount, 0),
     invitableCount: getCount('invitable'),
     queuedCount: getCount('queued'),
     sentCount: getCount('sent'),

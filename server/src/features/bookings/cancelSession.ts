@@ -7,7 +7,7 @@ import { createNotifications } from '../notifications/createNotifications.ts';
 import { lockUsers } from '../users/lockUsers.ts';
 import { getOpenBookings, lockSession } from './bookingQueries.ts';
 import { describeSession } from './chargeBooking.ts';
-import { markBookingCancelled } from './markBookingCancelled.ts';
+import { markBookingsCancelled } from './markBookingCancelled.ts';
 
 /** Cancels a session for the gym: refunds and notifies each member once. Repeating the call changes nothing. */
 export async function cancelSession(
@@ -30,9 +30,7 @@ export async function cancelSession(
     bookings.map((booking) => booking.userId),
   );
   await transaction.updateTable('sessions').set({ status: 'cancelled' }).where('id', '=', sessionId).execute();
-  for (const booking of bookings) {
-    await markBookingCancelled(transaction, { booking, session, reason: 'gym', isRefunded: true }, gym);
-  }
+  await markBookingsCancelled(transaction, { bookings, session, reason: 'gym', isRefunded: true }, gym);
 
   await createNotifications(
     dependencies,

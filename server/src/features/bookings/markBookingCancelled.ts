@@ -9,30 +9,32 @@ import type { ScheduledSession } from './bookingRules.ts';
 import { describeSession } from './chargeBooking.ts';
 
 interface Cancellation {
-  booking: BookingRow;
   session: ScheduledSession;
   reason: CancellationReason;
   isRefunded: boolean;
 }
 
-/** The caller holds the locks of the session and the user, and promotes the waitlist afterwards. */
-export async function markBookingCancelled(
+/** The caller holds the locks of the session and the users, and promotes the waitlist afterwards. */
+export async function markBookingsCancelled(
   transaction: Transaction,
-  { booking, session, reason, isRefunded }: Cancellation,
+  { bookings, session, reason, isRefunded }: Cancellation & { bookings: BookingRow[] },
   { settings, now, today }: GymContext,
 ): Promise<void> {
+  if (bookings.length === 0) {
+    return;
+  }
   await transaction
     .updateTable('bookings')
-    .set({
-      status: 'cancelled',
-      cancellationReason: reason,
-      cancelledAt: now,
-      creditCount: isRefunded ? 0 : booking.creditCount,
-    })
-    .where('id', '=', booking.id)
+    .set({ status: 'cancelled', cancellationReason: reason, cancelledAt: now })
+    .$if(isRefunded, (query) => query.set({ creditCount: 0 }))
+    .where(
+      'id',
+      'in',
+      bookings.map(({ id }) => id),
+    )
     .execute();
 
-  if (isRefunded && booking.creditCount > 0) {
+  for (const booking of bookings.filter(({ creditCount }) => isRefunded && creditCount > 0)) {
     const isCausedByGym = reason === 'gym' || booking.isSessionMoved;
     await refundBookingCredits(transaction, {
       bookingId: booking.id,
@@ -43,5 +45,17 @@ export async function markBookingCancelled(
     });
   }
   await publishLiveEvent(transaction, { type: 'sessionChanged', sessionId: session.id });
-  await publishUserDataChange(transaction, [booking.userId], ['me', 'sessions', 'bookings', 'credits']);
+  await publishUserDataChange(
+    transaction,
+    bookings.map(({ userId }) => userId),
+    ['me', 'sessions', 'bookings', 'credits'],
+  );
+}
+
+export function markBookingCancelled(
+  transaction: Transaction,
+  { booking, ...cancellation }: Cancellation & { booking: BookingRow },
+  gym: GymContext,
+): Promise<void> {
+  return markBookingsCancelled(transaction, { ...cancellation, bookings: [booking] }, gym);
 }

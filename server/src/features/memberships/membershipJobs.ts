@@ -1,27 +1,27 @@
-import { addDaysToDate, countDaysBetween, formatDate, toGymTime } from '../../gymTime.ts';
+import { addDaysToDate, countDaysBetween, formatDate, toGymClockTime } from '../../gymTime.ts';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { expireCredits } from '../credits/expireCredits.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { createNotifications } from '../notifications/createNotifications.ts';
+import { hasNoRenewal } from './hasNoRenewal.ts';
 
 const EARLIEST_NOTICE_TIME = '09:00';
 
-export const notifyExpiringMembershipsJob: PeriodicJob = {
+const notifyExpiringMembershipsJob: PeriodicJob = {
   name: 'notify-expiring-memberships',
   cron: '0 * * * *',
   async run(dependencies) {
     const { database, clock } = dependencies;
     const { settings, now, today } = await getGymContext(database, clock);
-    if (toGymTime(now, settings.timeZone).slice(11, 16) < EARLIEST_NOTICE_TIME) {
+    if (toGymClockTime(now, settings.timeZone) < EARLIEST_NOTICE_TIME) {
       return;
     }
 
     const memberships = await database
       .selectFrom('memberships')
-      .select((eb) => ['userId', eb.fn.max('endsOn').as('endsOn')])
-      .where('endsOn', '>=', today)
-      .groupBy('userId')
-      .having((eb) => eb.fn.max('endsOn'), 'in', [addDaysToDate(today, settings.expiringDays), addDaysToDate(today, 1)])
+      .select(['userId', 'endsOn'])
+      .where('endsOn', 'in', [addDaysToDate(today, settings.expiringDays), addDaysToDate(today, 1)])
+      .where(hasNoRenewal())
       .execute();
 
     await database.transaction().execute((transaction) =>
@@ -44,6 +44,6 @@ export const notifyExpiringMembershipsJob: PeriodicJob = {
   },
 };
 
-export const expireCreditsJob: PeriodicJob = { name: 'expire-credits', cron: '1 * * * *', run: expireCredits };
+const expireCreditsJob: PeriodicJob = { name: 'expire-credits', cron: '1 * * * *', run: expireCredits };
 
 export const membershipJobs: FeatureJobs = { queued: [], periodic: [notifyExpiringMembershipsJob, expireCreditsJob] };

@@ -79,12 +79,12 @@ function isBeforeCursor(cursor: string | undefined): RawBuilder<boolean> {
  */
 function isInFeed(viewerId: string, condition: RawBuilder<boolean>, limit: number): RawBuilder<boolean> {
   const buildNewestQuery = (source: RawBuilder<boolean>): RawBuilder<unknown> => sql`(
-    select id, sequence_number from posts
+    select sequence_number from posts
     where ${source} and ${condition} and deleted_at is null and (hidden_at is null or author_id = ${viewerId})
     order by sequence_number desc limit ${limit}
   )`;
-  return sql`posts.id = any (array(
-    select id from (
+  return sql`posts.sequence_number = any (array(
+    select sequence_number from (
       select newest.* from (
         select followee_id as id from follows where follower_id = ${viewerId} and is_approved union all select ${viewerId}
       ) as authors cross join lateral ${buildNewestQuery(sql`author_id = authors.id and not is_news`)} as newest

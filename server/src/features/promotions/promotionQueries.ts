@@ -9,17 +9,14 @@ import { getGymSettings } from '../gym/gymQueries.ts';
 export async function countPushRecipients(database: Database): Promise<number> {
   const { recipientCount } = await database
     .selectFrom('notificationPreferences')
-    .innerJoin('users', 'users.id', 'notificationPreferences.userId')
-    .select((eb) => eb.fn.countAll<number>().as('recipientCount'))
+    .innerJoin('authSessions', 'authSessions.userId', 'notificationPreferences.userId')
+    .innerJoin('deviceTokens', 'deviceTokens.authSessionId', 'authSessions.id')
+    .select((eb) => eb.fn.count<number>('authSessions.userId').distinct().as('recipientCount'))
     .where('arePromotionsEnabled', '=', true)
-    .where('suspendedAt', 'is', null)
     .where(
-      'users.id',
-      'in',
-      database
-        .selectFrom('deviceTokens')
-        .innerJoin('authSessions', 'authSessions.id', 'deviceTokens.authSessionId')
-        .select('authSessions.userId'),
+      'authSessions.userId',
+      'not in',
+      database.selectFrom('users').select('id').where('suspendedAt', 'is not', null),
     )
     .executeTakeFirstOrThrow();
   return recipientCount;

@@ -1,6 +1,7 @@
 import type { Person } from '@gym/contract/common';
 import { ENDING_MEMBERSHIP_DAYS } from '@gym/contract/reports';
 import { addDaysToDate } from '../../gymTime.ts';
+import { hasNoRenewal } from '../memberships/hasNoRenewal.ts';
 import type { ReportScope } from './reportScope.ts';
 
 interface EndingMembership extends Person {
@@ -37,16 +38,7 @@ export function getEndingMemberships(
     .where('memberships.endsOn', '>=', today)
     .where('memberships.endsOn', '<=', addDaysToDate(today, ENDING_MEMBERSHIP_DAYS))
     .where('users.deletedAt', 'is', null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('memberships as renewals')
-            .select('renewals.id')
-            .whereRef('renewals.userId', '=', 'memberships.userId')
-            .whereRef('renewals.endsOn', '>', 'memberships.endsOn'),
-        ),
-      ),
-    )
+    .where(hasNoRenewal())
     .orderBy('memberships.endsOn')
     .orderBy('memberNumber')
     .limit(limit)
