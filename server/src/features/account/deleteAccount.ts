@@ -106,7 +106,6 @@ export function deleteAccount(
       .updateTable('orders')
       .set({ withdrawalReason: '', withdrawalReply: '' })
       .where('userId', '=', userId)
-      .where('withdrawalStatus', 'is not', null)
       .execute();
     await transaction.updateTable('accessEvents').set({ userId: null }).where('userId', '=', userId).execute();
     await transaction

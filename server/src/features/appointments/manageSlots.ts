@@ -7,6 +7,7 @@ import { ConflictError, NotFoundError } from '../../http/errors.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { getGymContext } from '../gym/gymQueries.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
+import { lockUsers } from '../users/lockUsers.ts';
 
 function getSlotTimes(request: PublishSlotsRequest, timeZone: string): { startsAt: Date; endsAt: Date }[] {
   const { durationMinutes, intervalMinutes } = request;
@@ -45,6 +46,7 @@ export function publishSlots(
   const { kind, providerId } = request;
 
   return database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [providerId]);
     const provider = await transaction
       .selectFrom('users')
       .select('id')

@@ -48,6 +48,7 @@ async function recordDelivery(
   ticketId: string | null,
 ): Promise<void> {
   // Selects the referenced rows, because a sign-out or a deletion may have removed them during the send.
+  // Rows that are being deleted are skipped: waiting for them can deadlock, and a failed job repeats its pushes.
   await database
     .insertInto('pushDeliveries')
     .columns(['notificationId', 'token', 'ticketId', 'createdAt'])
@@ -56,7 +57,9 @@ async function recordDelivery(
         .selectFrom(['notifications', 'deviceTokens'])
         .select((eb) => ['id', 'token', eb.val(ticketId).as('ticketId'), eb.val(clock.now()).as('createdAt')])
         .where('id', '=', notificationId)
-        .where('token', '=', token),
+        .where('token', '=', token)
+        .forKeyShare()
+        .skipLocked(),
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
