@@ -78,3 +78,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatFullName({ firstName, lastName }: Pick<Person, 'firstName' | 'lastName'>): string {
   return `${firstName} ${lastName}`.trim();
 }
+
+/** `07:00` for 7. */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}

@@ -30,6 +30,10 @@ export async function loadDoorDemo(gym: DemoGym): Promise<void> {
     personaIds,
   } = gym;
   const readerId = crypto.randomUUID();
+  const personaVisits = [personaIds.credits, personaIds.unlimited].map((userId) => ({
+    userId,
+    occurredAt: subHours(now, 39),
+  }));
   const createdAt = subDays(now, HISTORY_DAY_COUNT + 1);
 
   await database
@@ -41,7 +45,9 @@ export async function loadDoorDemo(gym: DemoGym): Promise<void> {
     .execute();
   await database
     .insertInto('accessEvents')
-    .values(createVisits(gym).map((visit) => ({ ...visit, readerId, result: 'granted' as const })))
+    .values(
+      [...createVisits(gym), ...personaVisits].map((visit) => ({ ...visit, readerId, result: 'granted' as const })),
+    )
     .execute();
   await database
     .insertInto('accessEvents')

@@ -35,7 +35,7 @@ function formatPersonName(person: AuditLogEntry['actor']): string {
 function AuditRow({ entry: { actor, subject, summary, createdAt } }: { entry: AuditLogEntry }): ReactNode {
   const { today } = useGymNow();
   const actorName = formatPersonName(actor);
-  const people = subject ? `${actorName} for ${formatPersonName(subject)}` : actorName;
+  const people = subject && subject.id !== actor?.id ? `${actorName} for ${formatPersonName(subject)}` : actorName;
 
   return (
     <Row

@@ -1,15 +1,11 @@
 import type { DeskOverview, HourlyVisits } from '@gym/contract/desk';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../format';
+import { formatCount, formatHour } from '../../format';
 import { BarChart, type Bar } from '../../ui/BarChart';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-
-function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 /** The hours still to come show last week's visits as a forecast. */
 function toBar({ hour, visitCount, lastWeekVisitCount }: HourlyVisits, currentHour: number): Bar {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDeleteSlotMutation } from '../../api/deskSlotApi';
 import { serviceKindLabels } from '../../components/orderText';
 import { formatClockTime } from '../../format';
+import { useGymNow } from '../../hooks/useGymNow';
 import { useRunAction } from '../../hooks/useRunAction';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
@@ -12,6 +13,8 @@ import { SlotTime } from './SlotTime';
 export function FreeSlotRow({ slot }: { slot: SlotDay['slots'][number] }): ReactNode {
   const [deleteSlot, { isLoading }] = useDeleteSlotMutation();
   const runAction = useRunAction();
+  const { now } = useGymNow();
+  const unavailableText = new Date(slot.startsAt) <= now ? 'past' : 'busy then';
   const startTime = formatClockTime(slot.startsAt);
 
   function handleDelete(): Promise<void> {
@@ -25,7 +28,7 @@ export function FreeSlotRow({ slot }: { slot: SlotDay['slots'][number] }): React
     <Row
       leading={<SlotTime startsAt={slot.startsAt} endsAt={slot.endsAt} />}
       title={serviceKindLabels[slot.kind]}
-      subtitle={`${slot.provider.firstName} · ${slot.isAvailable ? 'on offer' : 'busy or past'}`}
+      subtitle={`${slot.provider.firstName} · ${slot.isAvailable ? 'on offer' : unavailableText}`}
       trailing={
         <IconButton
           icon={Trash}

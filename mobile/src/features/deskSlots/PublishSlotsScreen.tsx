@@ -14,6 +14,7 @@ import { useForm } from '../../hooks/useForm';
 import { useGymNow } from '../../hooks/useGymNow';
 import { DateTimeField } from '../../ui/form/DateTimeField';
 import { SelectField } from '../../ui/form/SelectField';
+import { wholeNumberTextSchema } from '../../ui/form/wholeNumberTextSchema';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { SkeletonRows } from '../../ui/Skeleton';
@@ -29,7 +30,6 @@ const WEEK_OPTIONS = [1, 2, 4, 8].map((weekCount) => ({
   title: weekCount === 1 ? 'This day only' : `Weekly for ${weekCount} weeks`,
 }));
 
-const numberTextSchema = z.string().transform(Number);
 const formSchema = z
   .object({
     kind: serviceKindSchema,
@@ -37,9 +37,9 @@ const formSchema = z
     date: z.string(),
     startTime: z.string(),
     endTime: z.string(),
-    durationMinutes: numberTextSchema,
-    intervalMinutes: numberTextSchema,
-    weekCount: numberTextSchema,
+    durationMinutes: wholeNumberTextSchema,
+    intervalMinutes: wholeNumberTextSchema,
+    weekCount: wholeNumberTextSchema,
   })
   .pipe(publishSlotsRequestSchema);
 

@@ -2,9 +2,8 @@ import type { ModerationStatus } from '@gym/contract/moderation';
 import type { ReactNode } from 'react';
 import { useGetModerationCasesInfiniteQuery } from '../../api/moderationApi';
 import { PostSkeleton } from '../../components/post/PostSkeleton';
-import { QueryView } from '../../components/QueryView';
+import { PagedList } from '../../components/PagedList';
 import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
 import { ModerationCaseRow } from './ModerationCaseRow';
 
 const EMPTY_TEXTS: Record<ModerationStatus, { title: string; message: string }> = {
@@ -17,17 +16,12 @@ export function ModerationCases({ status }: { status: ModerationStatus }): React
   const query = useGetModerationCasesInfiniteQuery(status);
 
   return (
-    <QueryView query={query} skeleton={<PostSkeleton postCount={3} />}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap((page) => page.items)}
-          renderItem={(moderationCase) => <ModerationCaseRow moderationCase={moderationCase} />}
-          estimatedItemSize={240}
-          empty={<EmptyState artworkName="class-yoga" {...EMPTY_TEXTS[status]} />}
-          onRefresh={query.refetch}
-          paging={query}
-        />
-      )}
-    </QueryView>
+    <PagedList
+      query={query}
+      skeleton={<PostSkeleton postCount={3} />}
+      renderItem={(moderationCase) => <ModerationCaseRow moderationCase={moderationCase} />}
+      estimatedItemSize={240}
+      empty={<EmptyState artworkName="class-yoga" {...EMPTY_TEXTS[status]} />}
+    />
   );
 }

@@ -1,16 +1,13 @@
 import type { Report } from '@gym/contract/reports';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
+import { formatWorkedTime } from '../../components/shiftText';
 import { formatCount, formatFullName } from '../../format';
 import { Row, RowList } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 /** `31 h 05` */
-function formatHours(totalMinutes: number): string {
-  return `${Math.floor(totalMinutes / 60)} h ${String(totalMinutes % 60).padStart(2, '0')}`;
-}
-
 export function EmployeeHours({ employees }: { employees: Report['employeeHours'] }): ReactNode {
   return (
     <Section title="Trainer and staff hours">
@@ -25,7 +22,7 @@ export function EmployeeHours({ employees }: { employees: Report['employeeHours'
               formatCount(employee.shiftCount, 'shift') +
               (employee.missedShiftCount > 0 ? ` · ${employee.missedShiftCount} missed` : '')
             }
-            trailing={<Text variant="figure">{formatHours(employee.workedMinutes)}</Text>}
+            trailing={<Text variant="figure">{formatWorkedTime(employee.workedMinutes)}</Text>}
           />
         ))}
       </RowList>

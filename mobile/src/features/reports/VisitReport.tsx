@@ -1,13 +1,9 @@
 import type { Report } from '@gym/contract/reports';
 import type { ReactNode } from 'react';
-import { formatCount } from '../../format';
+import { formatCount, formatHour } from '../../format';
 import { BarChart } from '../../ui/BarChart';
 import { Section } from '../../ui/Section';
 import { ChartCard } from './ChartCard';
-
-function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 export function VisitReport({ visits }: { visits: Report['visits'] }): ReactNode {
   const totalCount = visits.reduce((sum, { visitCount }) => sum + visitCount, 0);

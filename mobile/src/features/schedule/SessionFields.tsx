@@ -39,8 +39,6 @@ export function SessionFields({ bindField, options, onRoomChange }: SessionField
         options={options.classTypes.map(({ id, name }) => ({ value: id, title: name }))}
         {...bindField('classTypeId')}
       />
-      <DateTimeField label="Date" mode="date" initialValue={today} {...bindField('date')} />
-      <DateTimeField label="Start" mode="time" initialValue="18:00" {...bindField('startTime')} />
       <SelectField
         label="Trainer"
         options={options.employees.map((employee) => ({ value: employee.id, title: formatFullName(employee) }))}
@@ -52,6 +50,8 @@ export function SessionFields({ bindField, options, onRoomChange }: SessionField
         {...bindField('roomId')}
         onChange={onRoomChange}
       />
+      <DateTimeField label="Date" mode="date" initialValue={today} {...bindField('date')} />
+      <DateTimeField label="Start" mode="time" initialValue="18:00" {...bindField('startTime')} />
       <FieldColumns>
         <TextField label="Minutes" inputMode="numeric" {...bindField('durationMinutes')} />
         <TextField label="Spots" inputMode="numeric" {...bindField('capacity')} />

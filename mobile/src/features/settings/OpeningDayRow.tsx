@@ -1,4 +1,4 @@
-import type { OpeningHours } from '@gym/contract/gym';
+import type { DayHours } from '@gym/contract/gym';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -8,8 +8,6 @@ import { Text } from '../../ui/Text';
 import { BUTTON_HEIGHT, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsLargeText } from '../../ui/useIsLargeText';
-
-export type DayHours = Omit<OpeningHours[number], 'weekday'>;
 
 const DEFAULT_HOURS: DayHours = { opensAt: '07:00', closesAt: '22:00' };
 // A time picker has no 24:00, so closing at 00:00 stands for the end of the day.

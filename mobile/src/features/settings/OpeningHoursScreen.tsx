@@ -1,19 +1,17 @@
+import type { DayHours } from '@gym/contract/gym';
 import { settingsSchema, type Settings } from '@gym/contract/settings';
 import { useState, type ReactNode } from 'react';
 import { FormFooter } from '../../components/FormFooter';
+import { WEEKDAYS } from '../../components/openingHoursText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { RowList } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
-import { OpeningDayRow, type DayHours } from './OpeningDayRow';
+import { OpeningDayRow } from './OpeningDayRow';
 import { SettingsFrame } from './SettingsFrame';
 import { useSaveSettings } from './useSaveSettings';
 
-const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map((dayName, index) => ({
-  dayName,
-  weekday: index + 1,
-}));
 const formSchema = settingsSchema.pick({ openingHours: true });
 
 function OpeningHoursForm({ settings }: { settings: Settings }): ReactNode {
@@ -34,7 +32,7 @@ function OpeningHoursForm({ settings }: { settings: Settings }): ReactNode {
   }
 
   function copyToAllDays(hours: DayHours): void {
-    setOpeningHours(DAYS.map(({ weekday }) => ({ ...hours, weekday })));
+    setOpeningHours(WEEKDAYS.map(({ weekday }) => ({ ...hours, weekday })));
     setExpandedWeekday(null);
   }
 
@@ -43,7 +41,7 @@ function OpeningHoursForm({ settings }: { settings: Settings }): ReactNode {
       <ScrollBody>
         <Text color="textSecondary">Members can open the door during these hours, and employees at any time.</Text>
         <RowList>
-          {DAYS.map(({ dayName, weekday }) => (
+          {WEEKDAYS.map(({ dayName, weekday }) => (
             <OpeningDayRow
               key={weekday}
               dayName={dayName}

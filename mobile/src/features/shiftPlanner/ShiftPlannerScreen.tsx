@@ -19,6 +19,9 @@ import { SkeletonRows } from '../../ui/Skeleton';
 import { Tag } from '../../ui/Tag';
 import { SHIFT_STATUS_TAGS } from './shiftStatusTags';
 
+// The others follow as these are corrected, and their days are marked in the strip.
+const MAX_LISTED_CORRECTION_COUNT = 3;
+
 function PlannerRow({
   shift,
   subtitle,
@@ -52,7 +55,7 @@ function PlanDay({
     <ScrollBody onRefresh={refetch}>
       {shiftsToCorrect.length > 0 && (
         <RowGroup>
-          {shiftsToCorrect.map((shift) => (
+          {shiftsToCorrect.slice(0, MAX_LISTED_CORRECTION_COUNT).map((shift) => (
             <PlannerRow
               key={shift.id}
               shift={shift}
