@@ -2,6 +2,20 @@ import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, differenceInCalendarDays, format, formatISO, parseISO } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+const MAX_CACHED_OFFSET_COUNT = 10_000;
+const offsetCache = new Map<string, number>();
+
+/** Cached because every timetable request converts the same thousand instants, and each lookup is a slow Intl call. */
+function getOffsetMinutes(timeZone: string, instant: Date): number {
+  if (offsetCache.size >= MAX_CACHED_OFFSET_COUNT) {
+    offsetCache.clear();
+  }
+  const key = `${timeZone} ${instant.getTime()}`;
+  const offsetMinutes = offsetCache.get(key) ?? tzOffset(timeZone, instant);
+  offsetCache.set(key, offsetMinutes);
+  return offsetMinutes;
+}
+
 function formatUtcOffset(offsetMinutes: number): string {
   const hours = String(Math.trunc(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
@@ -13,7 +27,7 @@ function formatUtcOffset(offsetMinutes: number): string {
  * constructing a TZDate for each takes several time zone lookups where this takes one.
  */
 export function toGymTime(instant: Date, timeZone: string): string {
-  const offsetMinutes = tzOffset(timeZone, instant);
+  const offsetMinutes = getOffsetMinutes(timeZone, instant);
   const localTime = new Date(instant.getTime() + offsetMinutes * millisecondsInMinute);
   return localTime.toISOString().slice(0, 19) + formatUtcOffset(offsetMinutes);
 }
@@ -37,7 +51,7 @@ export function toInstant(date: string, time: string, timeZone: string): Date {
 /** Keeps the gym-local time of day across a daylight-saving change. */
 export function addLocalDays(instant: Date, dayCount: number, timeZone: string): Date {
   const sameOffsetInstant = new Date(instant.getTime() + dayCount * 24 * 60 * millisecondsInMinute);
-  const offsetChangeMinutes = tzOffset(timeZone, sameOffsetInstant) - tzOffset(timeZone, instant);
+  const offsetChangeMinutes = getOffsetMinutes(timeZone, sameOffsetInstant) - getOffsetMinutes(timeZone, instant);
   return new Date(sameOffsetInstant.getTime() - offsetChangeMinutes * millisecondsInMinute);
 }
 
