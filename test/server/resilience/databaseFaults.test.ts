@@ -24,10 +24,10 @@ async function simulateOutage(runDuringOutage) {
   const alterDatabase = `alter database ${pg.escapeIdentifier(databaseName)}`;
   await withMaintenanceClient(dependencies.databaseUrl, async (client) => {
     await client.query(`${alterDatabase} allow_connections false`);
-    await client.query('select pg_terminate_backend(pid, $1) from pg_stat_activity where datname = $2', [
-      TERMINATION_TIMEOUT_MS,
-      databaseName,
-    ]);
+    await client.query(
+      'select pg_terminate_backend(pid, $1) from pg_stat_activity where datname = $2 and usename = current_user',
+      [TERMINATION_TIMEOUT_MS, databaseName],
+    );
   });
   try {
     return await runDuringOutage();

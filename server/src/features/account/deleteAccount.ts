@@ -8,7 +8,6 @@ import { enqueueEntitlementChecks } from '../bookings/cancelIneligibleBooking.ts
 import { eraseUserMessages } from '../chat/eraseUserMessages.ts';
 import { publishLiveEvent } from '../live/publishLiveEvent.ts';
 import { deleteImages, deleteUserImages } from '../media/deleteImages.ts';
-import { lockOrdersOfUser } from '../orders/orderQueries.ts';
 import { eraseCommunityData } from '../posts/communityAccountData.ts';
 import { lockUserAndOwners } from '../team/lockUserAndOwners.ts';
 import { deleteIdentities } from './deleteIdentities.ts';
@@ -81,7 +80,12 @@ export function deleteAccount(
   { userId, actorId, isPostTextErased }: AccountDeletion,
 ): Promise<void> {
   return dependencies.database.transaction().execute(async (transaction) => {
-    await lockOrdersOfUser(transaction, userId);
+    // Comes first, because orders are locked before users.
+    await transaction
+      .updateTable('orders')
+      .set({ withdrawalReason: '', withdrawalReply: '' })
+      .where('userId', '=', userId)
+      .execute();
     const { isDeleted, isLastOwner } = await lockUserAndOwners(transaction, userId);
     if (isDeleted) {
       return;
@@ -102,11 +106,6 @@ export function deleteAccount(
     for (const table of ERASED_TABLES) {
       await transaction.deleteFrom(table).where('userId', '=', userId).execute();
     }
-    await transaction
-      .updateTable('orders')
-      .set({ withdrawalReason: '', withdrawalReply: '' })
-      .where('userId', '=', userId)
-      .execute();
     await transaction.updateTable('accessEvents').set({ userId: null }).where('userId', '=', userId).execute();
     await transaction
       .updateTable('users')
