@@ -19,6 +19,17 @@ test('the profile shows an edited name', async () => {
   expect(await screen.findByText('Núria Vidal')).toBeOnTheScreen();
 });
 
+test('the profile of an expired member leads to the memberships in the shop', async () => {
+  const member = await server.createMember({ membership: { startsOn: '2026-12-01', endsOn: '2026-12-31' } });
+  // Native tabs mount every tab. The shop starts on another section so that the change is observable.
+  await renderApp(member, { path: '/shop?tab=packs' });
+  await screen.findByRole('tab', { name: 'Class packs', selected: true });
+
+  await press('Renew your membership');
+
+  expect(await screen.findByRole('tab', { name: 'Memberships', selected: true })).toBeOnTheScreen();
+});
+
 test('sign-out leaves nothing of the user in storage', async () => {
   const member = await server.createMember({ creditCount: 1 });
   const booking = await server.bookSession(member, await server.createSession());

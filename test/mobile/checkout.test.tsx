@@ -20,6 +20,19 @@ function waitUntilPersisted(app, text) {
   return waitFor(() => expect(JSON.parse(app.storageEntries.get('persist:root')).cart).toContain(text));
 }
 
+test('a member who came to book a class sees the memberships that include classes first', async () => {
+  const session = await server.createSession();
+  await server.createPlan({ name: 'Floor', priceCents: 3900, hasUnlimitedClasses: false });
+  await server.createPlan({ name: 'Unlimited', priceCents: 6900, hasUnlimitedClasses: true });
+
+  await renderApp(await server.createMember(), { path: `/shop?tab=memberships&sessionId=${session.id}` });
+  await screen.findByText('Yoga, Today 15:00');
+
+  const [firstCategory, secondCategory] = screen.getAllByText(/^30 days · /);
+  expect(firstCategory).toHaveTextContent('30 days · Every class included');
+  expect(secondCategory).toHaveTextContent('30 days · Classes not included');
+});
+
 test('the cart survives a restart', async () => {
   const { app } = await openCheckout();
   await waitUntilPersisted(app, '10-class pack');

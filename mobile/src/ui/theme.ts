@@ -16,6 +16,8 @@ const darkColors = {
   onInk: '#F6F7F4',
   success: ACCENT,
   warning: '#FFC53D',
+  /** Like the accent, a fill with ink on it in both themes. */
+  warningFill: '#FFC53D',
   warningSurface: '#282213',
   danger: '#FF7A70',
   dangerSurface: '#28191A',

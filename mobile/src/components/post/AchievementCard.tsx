@@ -10,6 +10,7 @@ import { artworkImages } from '../../ui/artworkImages';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { formatAchievement } from './achievementText';
 
 const APPEARANCES: Record<AchievementKind, { icon: LucideIcon; color: string }> = {
@@ -21,6 +22,7 @@ const APPEARANCES: Record<AchievementKind, { icon: LucideIcon; color: string }> 
 
 export function AchievementCard({ achievement }: { achievement: Achievement }): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { icon: Icon, color } = APPEARANCES[achievement.kind];
 
   return (
@@ -33,7 +35,7 @@ export function AchievementCard({ achievement }: { achievement: Achievement }): 
           {formatAchievement(achievement)}
         </Text>
       </View>
-      <Icon size={56} strokeWidth={1.5} color={colors.ink} />
+      {!isLargeText && <Icon size={56} strokeWidth={1.5} color={colors.ink} />}
     </View>
   );
 }

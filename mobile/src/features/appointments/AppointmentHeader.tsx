@@ -14,7 +14,7 @@ export function AppointmentHeader({ appointment }: { appointment: Appointment })
     <View style={styles.header}>
       <Thumbnail subject={appointment} size={72} />
       <View style={styles.text}>
-        <Text variant="headline" role="heading">
+        <Text variant="headline" numberOfLines={3} role="heading">
           {appointment.name}
         </Text>
         <Text color="textSecondary">

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { PeerAvatar } from './PeerAvatar';
 import { getPeerName } from './peerName';
 import { useOutboxMessages } from './useOutboxMessages';
@@ -46,6 +47,7 @@ export function ConversationRow({
   const address = { mailbox, peerId: id };
   const preview = getPreview(conversation, mailbox, useOutboxMessages(address));
   const name = getPeerName(peer);
+  const lineCount = useIsLargeText() ? 2 : 1;
 
   return (
     <Touchable
@@ -56,7 +58,7 @@ export function ConversationRow({
       <PeerAvatar peer={peer} size={52} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="name" numberOfLines={1} style={styles.fill}>
+          <Text variant="name" numberOfLines={lineCount} style={styles.fill}>
             {name}
           </Text>
           {lastMessage && (
@@ -66,7 +68,7 @@ export function ConversationRow({
           )}
         </View>
         <View style={styles.line}>
-          <Text color={preview.color} numberOfLines={1} style={styles.fill}>
+          <Text color={preview.color} numberOfLines={lineCount} style={styles.fill}>
             {preview.text}
           </Text>
           <CountBadge count={unreadCount} />

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withRepeat, with
 import { useTheme, type ColorName } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 
-const ICON_COLORS = { accent: 'ink', ink: 'accent', warning: 'background', danger: 'background' } satisfies Partial<
+const ICON_COLORS = { accent: 'ink', ink: 'accent', warningFill: 'ink', danger: 'background' } satisfies Partial<
   Record<ColorName, ColorName>
 >;
 

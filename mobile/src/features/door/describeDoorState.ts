@@ -40,7 +40,7 @@ function describeObstacle(
   message: string,
   actionNames: DoorActionName[] = ['retry', 'messageReception'],
 ): DoorDescription {
-  return { tone: 'warning', icon, title, message, actionNames };
+  return { tone: 'warningFill', icon, title, message, actionNames };
 }
 
 const DENIALS: Record<DenialReason, DoorDescription> = {

@@ -11,11 +11,13 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 /** Offers to share a milestone. Nothing is posted until the member does so in the composer. */
 export function AchievementOfferCard({ offer }: { offer: NonNullable<AchievementOffer['offer']> }): ReactNode {
   const runAction = useRunAction();
   const [dismissOffer, { isLoading }] = useDismissAchievementOfferMutation();
+  const isLargeText = useIsLargeText();
   const title = formatAchievement(offer);
 
   async function dismiss(): Promise<void> {
@@ -24,7 +26,7 @@ export function AchievementOfferCard({ offer }: { offer: NonNullable<Achievement
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.text}>
+      <View accessible style={isLargeText ? styles.fullWidthText : styles.text}>
         <Text variant="label" color="textSecondary">
           Your milestone
         </Text>
@@ -48,6 +50,13 @@ export function AchievementOfferCard({ offer }: { offer: NonNullable<Achievement
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md, paddingRight: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  fullWidthText: { width: '100%', paddingBottom: spacing.sm },
   text: { flex: 1, paddingRight: spacing.sm },
 });

@@ -10,11 +10,18 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 
 export function PinnedNews({ post }: { post: Post }): ReactNode {
   const { colors } = useTheme();
   const { headline, detail } = summarizePost(post);
   const [image] = post.images;
+  const isLargeText = useIsLargeText();
+  const thumbnail = image ? (
+    <RemoteImage imageId={image.id} thumbhash={image.thumbhash} size="small" style={styles.image} />
+  ) : (
+    <Poster name="class-generic" style={styles.image} />
+  );
 
   return (
     <Touchable
@@ -22,11 +29,7 @@ export function PinnedNews({ post }: { post: Post }): ReactNode {
       onPress={() => router.push(`/posts/${post.id}`)}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
-      {image ? (
-        <RemoteImage imageId={image.id} thumbhash={image.thumbhash} size="small" style={styles.image} />
-      ) : (
-        <Poster name="class-generic" style={styles.image} />
-      )}
+      {!isLargeText && thumbnail}
       <View style={styles.text}>
         <View style={styles.label}>
           <Pin size={12} color={colors.success} />

@@ -20,7 +20,7 @@ function ProfileCount({ count, title, onPress }: { count: number; title: string;
   const content = (
     <>
       <Text variant="headline">{count}</Text>
-      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
     </>

@@ -1,3 +1,4 @@
+import type { MembershipSummary } from '@gym/contract/memberships';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -15,6 +16,7 @@ import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { MembershipCard } from '../../components/MembershipCard';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
 import { Row, RowGroup } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { useTheme } from '../../ui/theme';
@@ -23,6 +25,12 @@ import { AttendanceTiles } from './AttendanceTiles';
 import { describeCreditExpiry } from './describeCreditExpiry';
 import { ProfileHeader } from './ProfileHeader';
 
+const PURCHASE_TITLES: Partial<Record<MembershipSummary['status'], string>> = {
+  none: 'Choose a membership',
+  expiring: 'Renew your membership',
+  expired: 'Renew your membership',
+};
+
 export function ProfileScreen(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,6 +38,7 @@ export function ProfileScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const meQuery = useGetMeQuery();
   const pickupCount = useGetPickupCountQuery().data?.pickupCount ?? 0;
+  const purchaseTitle = PURCHASE_TITLES[user.membership.status];
 
   function refetchAll(): Promise<unknown> {
     dispatch(api.util.invalidateTags(['profiles', 'bookings', 'orders']));
@@ -42,6 +51,9 @@ export function ProfileScreen(): ReactNode {
       <ScrollBody onRefresh={refetchAll}>
         <ConnectionNotice query={{ ...meQuery, refetch: refetchAll }} />
         <MembershipCard membership={user.membership} memberNumber={user.memberNumber} />
+        {purchaseTitle ? (
+          <Button title={purchaseTitle} onPress={() => router.navigate('/shop?tab=memberships')} />
+        ) : null}
         <AttendanceTiles />
         <RowGroup>
           <Row icon={CalendarCheck} title="Booking history" onPress={() => router.push('/bookings?tab=past')} />

@@ -50,6 +50,7 @@ function PlanLink({ plan, children }: { plan: ShopPlan; children: ReactNode }): 
   return (
     <Touchable
       label={`${plan.name}, ${formatPrice(plan.priceCents)}, ${availability.text}`}
+      accessibilityHint={getPlanCategory(plan)}
       onPress={() => router.push(`/products/${plan.id}`)}
     >
       {children}

@@ -36,13 +36,17 @@ function ReturnSessionNotice(): ReactNode {
     <Notice
       icon={CalendarClock}
       title={`${session.classType.name}, ${formatDayAndTime(session.startsAt, today)}`}
-      message="After paying you can go straight back and book it."
+      message="It takes a class pack, or a membership with every class included. After paying you can go straight back and book."
     />
   );
 }
 
 function TabPlans({ tab, allPlans }: { tab: ShopTabOption; allPlans: ShopPlan[] }): ReactNode {
   const plans = allPlans.filter((plan) => TABS_BY_KIND[plan.kind] === tab.value);
+  // A member who came to book a class sees the memberships that cover it first.
+  if (useReturnSession()) {
+    plans.sort((first, second) => Number(second.hasUnlimitedClasses) - Number(first.hasUnlimitedClasses));
+  }
 
   if (plans.length === 0) {
     return (

@@ -7,9 +7,15 @@ import type { ColorName } from '../../ui/theme';
 const LOW_STOCK_COUNT = 5;
 
 /** The label above the plan's name. */
-export function getPlanCategory({ kind, durationDays, creditCount, priceCents }: ShopPlan): string {
+export function getPlanCategory({
+  kind,
+  durationDays,
+  creditCount,
+  priceCents,
+  hasUnlimitedClasses,
+}: ShopPlan): string {
   if (kind === 'membership') {
-    return `Membership · ${formatCount(durationDays ?? 0, 'day')}`;
+    return `${formatCount(durationDays ?? 0, 'day')} · ${hasUnlimitedClasses ? 'Every class included' : 'Classes not included'}`;
   }
   if (kind === 'classPack') {
     return `${formatCount(creditCount ?? 0, 'credit')} · ${formatPrice(Math.round(priceCents / (creditCount ?? 1)))} each`;
