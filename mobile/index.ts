@@ -4,12 +4,15 @@ import { registerRootComponent } from 'expo';
 import { nativeApplicationVersion } from 'expo-application';
 import * as Location from 'expo-location';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
+import { createAppleIdentityProvider } from './src/adapters/appleIdentityProvider';
 import { createBlePlxClient } from './src/adapters/blePlxClient';
 import { createCropImagePicker } from './src/adapters/cropImagePicker';
 import { createExpoLocationProvider } from './src/adapters/expoLocationProvider';
 import { expoPushClient } from './src/adapters/expoPushClient';
 import { fileSystemUploader } from './src/adapters/fileSystemUploader';
+import type * as GoogleAdapter from './src/adapters/googleIdentityProvider';
 import { nativeChrome } from './src/adapters/nativeChrome';
 import { createNetInfoMonitor } from './src/adapters/netInfoMonitor';
 import { secureStorage } from './src/adapters/secureStorage';
@@ -19,10 +22,10 @@ import { SystemDateTimePicker } from './src/adapters/SystemDateTimePicker';
 import { systemDialogs } from './src/adapters/systemDialogs';
 import { systemDocumentPicker } from './src/adapters/systemDocumentPicker';
 import { systemFileSharer } from './src/adapters/systemFileSharer';
-import { createSystemIdentityProvider } from './src/adapters/systemIdentityProvider';
 import { systemQuickActions } from './src/adapters/systemQuickActions';
 import { App } from './src/App';
 import type { AppDependencies } from './src/dependencies';
+import type { IdentityProvider } from './src/ports/IdentityProvider';
 import { routeContext } from './src/routeContext';
 
 function requireSetting(name: string, value: string | null | undefined): string {
@@ -32,16 +35,24 @@ function requireSetting(name: string, value: string | null | undefined): string 
   return value;
 }
 
+function createIdentityProvider(): IdentityProvider {
+  if (Platform.OS === 'android') {
+    // Loaded only here, because Google's library throws at import on iOS, where its native module is not linked.
+    const { createGoogleIdentityProvider }: typeof GoogleAdapter = require('./src/adapters/googleIdentityProvider');
+    return createGoogleIdentityProvider(
+      requireSetting('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
+    );
+  }
+  return createAppleIdentityProvider(secureStorage);
+}
+
 const dependencies: AppDependencies = {
   apiUrl: requireSetting('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL).replace(/\/$/, ''),
   appVersion: requireSetting('version', nativeApplicationVersion),
   storage: AsyncStorage,
   secureStorage,
   network: createNetInfoMonitor(),
-  identityProvider: createSystemIdentityProvider({
-    secureStorage,
-    googleWebClientId: requireSetting('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
-  }),
+  identityProvider: createIdentityProvider(),
   navigationChrome: nativeChrome,
   dialogs: systemDialogs,
   DateTimePicker: SystemDateTimePicker,
