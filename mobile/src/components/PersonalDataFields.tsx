@@ -18,7 +18,6 @@ export function PersonalDataFields({ bindField }: PersonalDataFieldsProps): Reac
     <>
       <View style={[styles.names, !isCompact && styles.namesInRow]}>
         <View style={!isCompact && styles.column}>
-          {' '}
           <TextField label="First name" autoComplete="given-name" autoCapitalize="words" {...bindField('firstName')} />
         </View>
         <View style={!isCompact && styles.column}>
