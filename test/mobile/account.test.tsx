@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { fillField, press, renderApp } from './support/renderApp';
 import { server } from './support/serverProcess';
 
@@ -21,9 +22,10 @@ test('the profile shows an edited name', async () => {
 
 test('the profile of an expired member leads to the memberships in the shop', async () => {
   const member = await server.createMember({ membership: { startsOn: '2026-12-01', endsOn: '2026-12-31' } });
-  // Native tabs mount every tab. The shop starts on another section so that the change is observable.
+  // The shop is left on another section, so that the change is observable.
   await renderApp(member, { path: '/shop?tab=packs' });
   await screen.findByRole('tab', { name: 'Class packs', selected: true });
+  await act(() => router.navigate('/profile'));
 
   await press('Renew your membership');
 
