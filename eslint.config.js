@@ -60,11 +60,11 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { name: 'date-fns', message: 'Metro does not tree-shake; import date-fns/<function>.' },
+        { name: 'date-fns', message: 'Metro and Node load the whole index; import date-fns/<function>.' },
         {
           name: 'lucide-react-native',
           allowTypeImports: true,

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 // React Native's own fetch reaches a real server under Jest; expo/fetch needs its native module.
@@ -40,6 +41,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  // Each worker runs a server with its own database connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -5,6 +5,8 @@ const server = { deps: { external: [/\/(contract|server|door-reader)\/src\//, /\
 
 export default defineConfig({
   test: {
+    // Each worker can open about 30 of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         test: {

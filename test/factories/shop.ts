@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { database, dependencies } from '../testServer.ts';
 import { callApi } from './api.ts';
 import { createPlan, createTrainer } from './users.ts';

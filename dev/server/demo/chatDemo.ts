@@ -1,7 +1,7 @@
 import type { ChatSide } from '@gym/server/features/chat/chatSide';
 import { markMessagesRead } from '@gym/server/features/chat/markMessagesRead';
 import { sendMessage } from '@gym/server/features/chat/sendMessage';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
 /** Who writes (0 is the member, 1 the peer), how many minutes ago, and what. A writer has read what came before. */

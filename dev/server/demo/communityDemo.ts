@@ -5,7 +5,8 @@ import type { ArtworkName } from '@gym/contract/common';
 import { attachImages } from '@gym/server/features/media/attachImages';
 import { storeImage } from '@gym/server/features/media/storeImage';
 import { reportContent } from '@gym/server/features/moderation/reportContent';
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
 const ARTWORK_DIRECTORY = path.join(import.meta.dirname, '../../../mobile/assets/artwork');

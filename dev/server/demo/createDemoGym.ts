@@ -5,7 +5,7 @@ import type { Dependencies } from '@gym/server/dependencies';
 import { grantCredits } from '@gym/server/features/credits/creditLedger';
 import { getGymContext } from '@gym/server/features/gym/gymQueries';
 import { addDaysToDate } from '@gym/server/gymTime';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { demoPersonas, type DemoPersona } from '../../fakeIdentity.ts';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
@@ -159,20 +159,18 @@ export async function createDemoGym(dependencies: Dependencies): Promise<DemoGym
       },
     ])
     .execute();
-  await database
-    .transaction()
-    .execute((transaction) =>
-      grantCredits(
-        transaction,
-        { creditCount: 7, expiresOn: addDaysToDate(gym.today, 81), orderItemId: null },
-        {
-          userId: personaIds.credits,
-          reason: 'import',
-          description: 'Opening balance',
-          createdAt: subDays(gym.now, 9),
-        },
-      ),
-    );
+  await database.transaction().execute((transaction) =>
+    grantCredits(
+      transaction,
+      { creditCount: 7, expiresOn: addDaysToDate(gym.today, 81), orderItemId: null },
+      {
+        userId: personaIds.credits,
+        reason: 'import',
+        description: 'Opening balance',
+        createdAt: subDays(gym.now, 9),
+      },
+    ),
+  );
 
   return { ...gym, dependencies, personaIds, trainers, members, planIds };
 }

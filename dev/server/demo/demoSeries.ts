@@ -4,7 +4,8 @@ import { findRangeOn } from '@gym/server/features/memberships/entitlements';
 import { getWeeklyDates } from '@gym/server/features/schedule/planningRules';
 import { toSessionColumns } from '@gym/server/features/schedule/sessionColumns';
 import { addDaysToDate } from '@gym/server/gymTime';
-import { getISODay, parseISO } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import { demoClasses, demoSlots } from './demoClasses.ts';
 import { pickCyclically } from './demoGym.ts';
 

@@ -5,7 +5,8 @@ import { createMember } from '@gym/server/features/members/saveMember';
 import { freezeMembership } from '@gym/server/features/memberships/freezeMembership';
 import { addDaysToDate } from '@gym/server/gymTime';
 import { generateSecret, hashSecret } from '@gym/server/secrets';
-import { addYears, subDays } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { subDays } from 'date-fns/subDays';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
 const PROMOTIONS = [

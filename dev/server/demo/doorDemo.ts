@@ -1,6 +1,8 @@
 import { addDaysToDate, toInstant } from '@gym/server/gymTime';
 import { generateSecret, hashSecret } from '@gym/server/secrets';
-import { addMinutes, subDays, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { SIMULATED_READER_KEY } from '../../simulatedReader.ts';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 

@@ -4,7 +4,11 @@ import { getWeeklyDates } from '@gym/server/features/schedule/planningRules';
 import { findOverlappingShift, toPlannedShift, type PlannedShift } from '@gym/server/features/shifts/plannedShift';
 import type { ShiftRow } from '@gym/server/features/shifts/shiftRules';
 import { addDaysToDate } from '@gym/server/gymTime';
-import { addHours, addMinutes, roundToNearestMinutes, subHours, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 
 const HISTORY_DAY_COUNT = 42;

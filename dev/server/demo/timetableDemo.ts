@@ -5,7 +5,7 @@ import { bookSession } from '@gym/server/features/bookings/bookSession';
 import { getGymContext, type GymContext } from '@gym/server/features/gym/gymQueries';
 import { getTimetable } from '@gym/server/features/timetable/getSessions';
 import { addDaysToDate, countDaysBetween, toGymDate, toInstant } from '@gym/server/gymTime';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { demoClasses, demoSlots, FULL_SLOT_TIME } from './demoClasses.ts';
 import { pickCyclically, type DemoGym } from './demoGym.ts';
 import { extendDemoSeries } from './demoSeries.ts';

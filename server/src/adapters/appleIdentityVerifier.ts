@@ -1,5 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { createRemoteJWKSet, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Clock } from '../ports/Clock.ts';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, addHours, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { callApi } from '../../factories/api.ts';
 import { bookSession, createSession } from '../../factories/bookings.ts';
 import { sendChatMessage, sendInboxMessage } from '../../factories/chat.ts';

@@ -1,4 +1,5 @@
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { expect, test } from 'vitest';
 import { callApi, sendRequest } from '../../factories/api.ts';
 import { bookSession, createSession, getBooking, joinWaitlist } from '../../factories/bookings.ts';

@@ -1,5 +1,6 @@
 import { createFakeIdentityToken } from '@gym/dev/fakeIdentity.ts';
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { callApi, sendRequest } from '../../factories/api.ts';
 import { runQueuedJobs, setTime } from '../../factories/gym.ts';

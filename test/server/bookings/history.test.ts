@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@gym/contract/common';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../factories/api.ts';
 import { bookSession, cancelBooking, createBooking, createSession, getBooking } from '../../factories/bookings.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { expect, test } from 'vitest';
 import { sendRequest } from '../../factories/api.ts';
 import { bookSession, createSession, getSession } from '../../factories/bookings.ts';

@@ -1,7 +1,7 @@
 import { ACCESS_CLOSE_CODE } from '@gym/contract/live';
 import { createAuthSession } from '@gym/server/features/auth/authSessions';
 import { publishLiveEvent, publishUserDataChange } from '@gym/server/features/live/publishLiveEvent';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
 import { callApi, getAccessToken } from '../../factories/api.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { callApi, getAccessToken, sendRequest } from '../../factories/api.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../factories/api.ts';
 import { bookSession, createSession } from '../../factories/bookings.ts';

@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@gym/contract/common';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { expect, test } from 'vitest';
 import { callApi } from '../../factories/api.ts';
 import { createBooking, createSession } from '../../factories/bookings.ts';

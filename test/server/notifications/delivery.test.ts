@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { callApi, sendRequest } from '../../factories/api.ts';
 import { bookSession, cancelBooking, createSession, getBooking, joinWaitlist } from '../../factories/bookings.ts';

@@ -1,5 +1,6 @@
 import { buildServer } from '@gym/server/buildServer';
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import { expect, onTestFinished, test } from 'vitest';
 import { getAccessToken } from '../../factories/api.ts';
 import { createBooking, createSession } from '../../factories/bookings.ts';

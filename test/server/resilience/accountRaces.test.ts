@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { describe, expect, test } from 'vitest';
 import { createUnlinkedMember, issueMemberCode, issueOwnCode, redeemCode } from '../../factories/activation.ts';
 import { callApi } from '../../factories/api.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { bookSession, createSession, getBooking, joinWaitlist } from '../../factories/bookings.ts';

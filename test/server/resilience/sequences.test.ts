@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sendRequest } from '../../factories/api.ts';

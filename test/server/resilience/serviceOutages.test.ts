@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { bookSession, cancelBooking, createSession, joinWaitlist } from '../../factories/bookings.ts';
 import { runPeriodicJob } from '../../factories/gym.ts';

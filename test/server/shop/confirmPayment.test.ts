@@ -1,5 +1,5 @@
 import { FAKE_SIGNATURE_HEADER } from '@gym/dev/fakePayments.ts';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { callApi } from '../../factories/api.ts';

@@ -5,7 +5,7 @@ import {
   normalizeActivationCode,
   type ActivationCode,
 } from '@gym/contract/activation';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInDay } from 'date-fns/constants';
 import type { Database } from '../../database/database.ts';
 import type { ActivationPurpose } from '../../database/schema.ts';

@@ -1,5 +1,6 @@
 import type { InvitationSummary } from '@gym/contract/activation';
-import { subDays, subMinutes } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql, type RawBuilder } from 'kysely';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/job.ts';

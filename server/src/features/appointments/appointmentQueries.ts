@@ -1,6 +1,6 @@
 import type { Appointment } from '@gym/contract/appointments';
 import type { Person } from '@gym/contract/common';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../database/database.ts';

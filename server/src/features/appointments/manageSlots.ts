@@ -1,5 +1,5 @@
 import type { PublishSlotsRequest } from '@gym/contract/appointments';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDaysToDate, formatDate, formatDayAndTime, toInstant } from '../../gymTime.ts';

@@ -1,6 +1,6 @@
 import type { Attendance } from '@gym/contract/attendance';
 import { hasRole } from '@gym/contract/roles';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Transaction } from '../../database/database.ts';
 import { ConflictError, ForbiddenError } from '../../http/errors.ts';
 import type { Actor } from '../../http/server.ts';

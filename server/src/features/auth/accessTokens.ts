@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../../dependencies.ts';
 import { UnauthenticatedError } from '../../http/errors.ts';

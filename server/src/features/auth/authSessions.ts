@@ -1,5 +1,5 @@
 import type { AuthTokens } from '@gym/contract/auth';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,5 +1,5 @@
 import type { SignInRequest, SignInResponse } from '@gym/contract/auth';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';

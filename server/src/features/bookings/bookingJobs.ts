@@ -1,4 +1,5 @@
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies } from '../../dependencies.ts';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { getGymContext } from '../gym/gymQueries.ts';

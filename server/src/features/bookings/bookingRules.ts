@@ -1,5 +1,7 @@
 import type { Availability } from '@gym/contract/sessions';
-import { areIntervalsOverlapping, subHours, subMinutes } from 'date-fns';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { SessionStatus } from '../../database/schema.ts';
 import { addLocalDays, toGymDate } from '../../gymTime.ts';
 import type { GymContext, GymSettings } from '../gym/gymQueries.ts';

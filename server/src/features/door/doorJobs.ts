@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 
 // While its row exists, a replayed token is logged against its user.

@@ -1,5 +1,6 @@
 import type { Role } from '@gym/contract/roles';
-import { addMinutes, max } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import type { Database } from '../../database/database.ts';
 import { addDaysToDate, toInstant } from '../../gymTime.ts';
 import type { GymContext } from '../gym/gymQueries.ts';

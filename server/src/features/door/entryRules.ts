@@ -1,5 +1,5 @@
 import { hasRole } from '@gym/contract/roles';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { AccessDenialReason } from '../../database/schema.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { ForbiddenError } from '../../http/errors.ts';

@@ -1,5 +1,5 @@
 import type { DoorToken } from '@gym/contract/door';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { ForbiddenError } from '../../http/errors.ts';

@@ -1,5 +1,5 @@
 import { READER_HEARTBEAT_INTERVAL_MS, type AddedReader, type AddReaderRequest, type Reader } from '@gym/contract/door';
-import { differenceInMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { NotFoundError } from '../../http/errors.ts';

@@ -1,5 +1,5 @@
 import type { ImportOptions } from '@gym/contract/imports';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { Database } from '../../database/database.ts';
 import type { FeatureJobs, Job, PeriodicJob } from '../../jobs/job.ts';
 import { importMembers } from './importMembers.ts';

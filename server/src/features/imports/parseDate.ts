@@ -1,5 +1,5 @@
 import type { DateOrder } from '@gym/contract/imports';
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { addDaysToDate } from '../../gymTime.ts';
 import { toComparisonKey } from './cellText.ts';
 

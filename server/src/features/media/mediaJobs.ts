@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { deleteImageFilesJob, deleteImages } from './deleteImages.ts';
 

@@ -1,5 +1,5 @@
 import type { DoorDenial } from '@gym/contract/members';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Database } from '../../database/database.ts';
 import { toGymTime } from '../../gymTime.ts';
 import type { GymContext } from '../gym/gymQueries.ts';

@@ -1,4 +1,5 @@
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs, type PeriodicJob } from '../../jobs/job.ts';
 import { deleteDeviceToken } from './deviceTokens.ts';

@@ -1,5 +1,5 @@
 import { MAX_REMINDER_LEAD_MINUTES } from '@gym/contract/notifications';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 import { formatDayAndTime } from '../../gymTime.ts';
 import type { PeriodicJob } from '../../jobs/job.ts';

@@ -1,6 +1,6 @@
 import { formatPrice } from '@gym/contract/money';
 import { PAYMENT_POLLING_SECONDS } from '@gym/contract/orders';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Charge } from '../../ports/PaymentGateway.ts';

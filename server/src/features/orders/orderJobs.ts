@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Dependencies } from '../../dependencies.ts';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { recordCharge } from './applyCharge.ts';

@@ -1,5 +1,7 @@
 import type { AttendanceFigures } from '@gym/contract/achievements';
-import { formatISO, parseISO, startOfISOWeek } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { addDaysToDate } from '../../gymTime.ts';

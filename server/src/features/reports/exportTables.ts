@@ -1,5 +1,5 @@
 import type { ExportName } from '@gym/contract/reports';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toGymTime } from '../../gymTime.ts';
 import { getClassReport, getVisitReport } from './activityReports.ts';
 import { getEndingMemberships } from './getEndingMemberships.ts';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDayAndTime } from '../../gymTime.ts';

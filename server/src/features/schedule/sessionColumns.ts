@@ -1,5 +1,6 @@
 import type { SessionDetails } from '@gym/contract/schedule';
-import { addMinutes, differenceInMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toGymClockTime, toGymDate, toInstant } from '../../gymTime.ts';
 
 /** The columns of `sessions` that staff edit. */

@@ -1,5 +1,5 @@
 import type { CorrectShiftRequest } from '@gym/contract/shifts';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import type { Dependencies } from '../../dependencies.ts';
 import { formatDayAndTime, toInstant } from '../../gymTime.ts';
 import { BadRequestError } from '../../http/errors.ts';

@@ -1,5 +1,8 @@
 import type { ShiftHistory, WorkOverview } from '@gym/contract/shifts';
-import { addMonths, format, parseISO, subHours } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subHours } from 'date-fns/subHours';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDaysToDate, toInstant } from '../../gymTime.ts';

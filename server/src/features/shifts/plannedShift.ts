@@ -1,5 +1,6 @@
 import type { ShiftDetails } from '@gym/contract/shifts';
-import { addMinutes, max } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import type { Database } from '../../database/database.ts';
 import { toInstant } from '../../gymTime.ts';
 import { getEndInstant } from './shiftRules.ts';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Database } from '../../database/database.ts';
 import type { FeatureJobs, PeriodicJob } from '../../jobs/job.ts';
 import { getGymContext, type GymContext } from '../gym/gymQueries.ts';

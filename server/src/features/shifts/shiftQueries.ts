@@ -1,5 +1,5 @@
 import type { Shift } from '@gym/contract/shifts';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database.ts';
 import type { DB } from '../../database/schema.ts';

@@ -1,5 +1,6 @@
 import type { ClockInRequest } from '@gym/contract/shifts';
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 import { getDistance } from 'geolib';
 import type { Selectable } from 'kysely';
 import type { Shifts, ShiftStatus } from '../../database/schema.ts';

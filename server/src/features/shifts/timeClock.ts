@@ -1,5 +1,5 @@
 import type { ClockInRequest } from '@gym/contract/shifts';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import type { Transaction } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';

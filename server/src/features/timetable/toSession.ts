@@ -1,5 +1,5 @@
 import type { Availability, Booking, Session } from '@gym/contract/sessions';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toGymTime } from '../../gymTime.ts';
 import {
   findBookingObstacle,

@@ -1,4 +1,5 @@
-import { differenceInYears, parseISO } from 'date-fns';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
 import { BadRequestError } from '../../http/errors.ts';
 import type { GymContext } from '../gym/gymQueries.ts';
 

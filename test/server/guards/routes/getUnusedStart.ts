@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { clock } from '../../../testServer.ts';
 
 const FIRST_OFFSET_HOURS = 48;

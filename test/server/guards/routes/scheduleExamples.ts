@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { callApi } from '../../../factories/api.ts';
 import { createBooking, createClassType, createRoom, createSession } from '../../../factories/bookings.ts';
 import { createSessionEdit, planSession } from '../../../factories/schedule.ts';

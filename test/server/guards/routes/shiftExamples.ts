@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { clockIn, createShift, getShiftRows } from '../../../factories/shifts.ts';
 import { createTrainer } from '../../../factories/users.ts';
 import { clock } from '../../../testServer.ts';

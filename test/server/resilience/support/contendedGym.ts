@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { createRoom, createSession, joinWaitlist } from '../../../factories/bookings.ts';
 import { createClassPack, createProduct } from '../../../factories/shop.ts';
 import { createMember, createPlan, createStaff, createTrainer } from '../../../factories/users.ts';

@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { callApi } from '../../../factories/api.ts';
 import { bookSession, cancelBooking, createClassType, createRoom, createSession } from '../../../factories/bookings.ts';
 import { sendChatMessage, sendInboxMessage } from '../../../factories/chat.ts';
