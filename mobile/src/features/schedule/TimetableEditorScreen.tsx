@@ -81,7 +81,8 @@ export function TimetableEditorScreen(): ReactNode {
           />
         )}
       </QueryView>
-      {date >= today && !closure && (
+      {/* Until the first response, `today` comes from the phone's clock and may be the wrong day. */}
+      {query.data && date >= today && !closure && (
         <Footer>
           <Button title="Add a class" icon={Plus} onPress={() => router.push(`/desk/timetable/new?date=${date}`)} />
         </Footer>

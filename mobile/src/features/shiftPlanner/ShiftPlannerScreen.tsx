@@ -100,9 +100,12 @@ export function ShiftPlannerScreen(): ReactNode {
       <QueryView query={{ ...query, data: query.currentData }} skeleton={<SkeletonRows leading="avatar" />}>
         {(plan) => <PlanDay plan={plan} refetch={query.refetch} />}
       </QueryView>
-      <Footer>
-        <Button title="Add a shift" icon={Plus} onPress={() => router.push(`/desk/shifts/new?date=${date}`)} />
-      </Footer>
+      {/* Until the first response, `today` comes from the phone's clock and may be the wrong day. */}
+      {query.data && (
+        <Footer>
+          <Button title="Add a shift" icon={Plus} onPress={() => router.push(`/desk/shifts/new?date=${date}`)} />
+        </Footer>
+      )}
     </Screen>
   );
 }
