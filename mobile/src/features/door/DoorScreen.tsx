@@ -19,6 +19,8 @@ import { useDoor } from './useDoor';
 
 /** The height that the close button, the text and two buttons need, at the default text size. */
 const CONTENT_HEIGHT = 400;
+/** A longer title would wrap at the hero size and push the message against the buttons. */
+const MAX_HERO_TITLE_LENGTH = 13;
 const MIN_RINGS_DIAMETER = 140;
 
 function closeScreen(): void {
@@ -72,7 +74,7 @@ export function DoorScreen(): ReactNode {
           isPulsing={state.type === 'searching' || state.type === 'sending'}
         />
         <Text
-          variant={isCompact ? 'title' : 'hero'}
+          variant={isCompact || title.length > MAX_HERO_TITLE_LENGTH ? 'title' : 'hero'}
           role="heading"
           align="center"
           color={isOpened ? 'ink' : 'text'}

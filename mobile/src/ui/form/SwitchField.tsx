@@ -21,6 +21,7 @@ export function SwitchField({ label, hint, error, value, onChange }: SwitchField
         subtitle={hint}
         trailing={
           <Switch
+            accessible
             aria-label={label}
             value={value}
             onValueChange={onChange}
