@@ -10,7 +10,6 @@ export async function runServer(
 ): Promise<void> {
   const { jobQueue, database, logger } = dependencies;
   await startJobWorkers(dependencies);
-  await server.listen(address);
 
   async function shutDown(signal: string): Promise<void> {
     logger.info({ signal }, 'Shutting down');
@@ -20,4 +19,5 @@ export async function runServer(
   }
   process.once('SIGINT', shutDown);
   process.once('SIGTERM', shutDown);
+  await server.listen(address);
 }

@@ -59,3 +59,16 @@ test('a swipe on a booking reveals the action that cancels it', async () => {
   await waitForText(page, 'Booking cancelled');
   expect(await getCreditCount('credits')).toBe(5);
 });
+
+test('a photo sent in a short thread is shown above the message input', async () => {
+  const page = await gym.createPage('credits');
+  await page.goto('/chats/reception');
+
+  await press(page, 'Attach a photo');
+  await fillField(page, 'Message', 'This one?');
+  await press(page, 'Send');
+
+  const inputBox = await page.getByLabel('Message', { exact: true }).boundingBox();
+  const photo = page.getByRole('button', { name: 'Sent: Photo' });
+  await expect.poll(async () => (await photo.boundingBox()).y, { timeout: 30_000 }).toBeLessThan(inputBox.y);
+});

@@ -33,14 +33,12 @@ export async function loadOwnerDemo({ dependencies, personaIds, today }: DemoGym
     Buffer.from(['Member number,Name,Email,Phone,Birth date,Plan,End date,Credits', ...rows].join('\n')),
   );
 
-  await dependencies.database
-    .transaction()
-    .execute((transaction) =>
-      importMembers(transaction, dependencies.clock, {
-        actorId: personaIds.owner,
-        table,
-        options: {},
-        onProgress() {},
-      }),
-    );
+  await dependencies.database.transaction().execute((transaction) =>
+    importMembers(transaction, dependencies.clock, {
+      actorId: personaIds.owner,
+      table,
+      options: {},
+      onProgress() {},
+    }),
+  );
 }

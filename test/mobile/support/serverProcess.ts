@@ -35,7 +35,7 @@ function sendCommand(name, args) {
   return new Promise((resolve, reject) => {
     const id = nextCommandId++;
     pendingCommands.set(id, { resolve, reject });
-    childProcess.send({ id, name, args });
+    childProcess.send({ id, name, args }, (error) => error && reject(error));
   });
 }
 

@@ -23,13 +23,11 @@ async function arrangeStartingSession(gym) {
     .where('id', '=', sessionId)
     .execute();
   const { attendees } = await gym.callApi('trainer', 'GET', `/sessions/${sessionId}/attendance`);
-  const entries = attendees
-    .slice(0, 5)
-    .map(({ member }, index) => ({
-      userId: member.id,
-      result: 'granted',
-      occurredAt: new Date(`2027-01-11T09:3${index}:00+01:00`),
-    }));
+  const entries = attendees.slice(0, 5).map(({ member }, index) => ({
+    userId: member.id,
+    result: 'granted',
+    occurredAt: new Date(`2027-01-11T09:3${index}:00+01:00`),
+  }));
   await gym.database.insertInto('accessEvents').values(entries).execute();
   await gym.callApi('trainer', 'PUT', `/sessions/${sessionId}/attendance`, {
     bookingIds: attendees.slice(0, 3).map(({ id }) => id),

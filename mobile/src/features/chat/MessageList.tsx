@@ -58,7 +58,8 @@ export function MessageList({ address, thread }: { address: ChatAddress; thread:
   const lastQueuedId = outboxMessages.filter((message) => !message.error).at(-1)?.id;
   useEffect(() => {
     if (lastQueuedId) {
-      void listRef.current?.scrollToEnd();
+      // An animated scroll of a thread shorter than the screen leaves LegendList's rows displaced.
+      void listRef.current?.scrollToEnd({ animated: false });
     }
   }, [lastQueuedId]);
 
