@@ -1,3 +1,4 @@
+import type { Person } from '@gym/contract/common';
 import type { Session } from '@gym/contract/sessions';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -7,7 +8,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Artwork } from '../../components/Artwork';
 import { Avatar } from '../../components/Avatar';
 import { ConnectionNotice, type QueryState } from '../../components/ConnectionNotice';
-import { MutualFollowsRow } from '../../components/MutualFollowsRow';
 import { getNextChangeTime } from '../../components/sessionText';
 import { formatClockTime, formatDay, formatDeadline, formatFullName } from '../../format';
 import { useAddToCalendar } from '../../hooks/useAddToCalendar';
@@ -21,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { describeAvailability } from './describeAvailability';
+import { MutualFollowsRow } from './MutualFollowsRow';
 import { SessionFooter } from './SessionFooter';
 import { SpotsCard } from './SpotsCard';
 
@@ -37,7 +38,13 @@ function describeCancellationTerms(session: Session, now: Date, today: string): 
     : 'Too late for a refund if you cancel';
 }
 
-export function SessionContent({ session, query }: { session: Session; query: QueryState }): ReactNode {
+interface SessionContentProps {
+  session: Session;
+  mutualFollows: Person[];
+  query: QueryState;
+}
+
+export function SessionContent({ session, mutualFollows, query }: SessionContentProps): ReactNode {
   const { isDark, colors } = useTheme();
   const { height } = useWindowDimensions();
   const { now, today } = useGymNow();
@@ -92,7 +99,7 @@ export function SessionContent({ session, query }: { session: Session; query: Qu
                 />
               )}
             </RowList>
-            <MutualFollowsRow sessionId={session.id} />
+            <MutualFollowsRow members={mutualFollows} />
           </View>
         </View>
       </ScrollView>

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGetMutualFollowsInSessionQuery } from '../../api/profileApi';
 import { timetableApi, useGetSessionQuery } from '../../api/timetableApi';
 import { QueryError } from '../../components/QueryError';
 import { DarkStatusBar } from '../../ui/DarkStatusBar';
@@ -30,6 +31,7 @@ export function SessionDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const insets = useSafeAreaInsets();
   const query = useGetSessionQuery(id);
+  const mutualFollows = useGetMutualFollowsInSessionQuery(id).data?.members ?? [];
   // The timetable's copy shows at once, and offline.
   const timetable = timetableApi.endpoints.getTimetable.useQueryState().data;
   const session = query.data ?? timetable?.sessions.find((other) => other.id === id);
@@ -37,7 +39,7 @@ export function SessionDetailScreen(): ReactNode {
   return (
     <View style={styles.screen}>
       <DarkStatusBar isEnabled={session !== undefined} />
-      {session && <SessionContent session={session} query={query} />}
+      {session && <SessionContent session={session} mutualFollows={mutualFollows} query={query} />}
       {!session && !query.error && <SessionSkeleton />}
       {!session && query.error && (
         <View style={styles.error}>

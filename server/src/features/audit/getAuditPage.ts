@@ -3,7 +3,7 @@ import type { Page } from '@gym/contract/common';
 import type { Expression, RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
-import { createPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { createPage, isAfterCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { getGymSettings } from '../gym/gymQueries.ts';
 
@@ -33,17 +33,11 @@ export async function getAuditPage(database: Database, { category, cursor }: Aud
       selectPerson(database, eb.ref('auditEntries.actorId')).as('actor'),
       selectPerson(database, eb.ref('auditEntries.subjectUserId')).as('subject'),
     ])
+    .where(isAfterCursor('auditEntries', cursor))
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (category) {
     query = query.where('category', '=', category);
-  }
-  if (cursor) {
-    query = query.where(
-      'sequenceNumber',
-      '<',
-      database.selectFrom('auditEntries').select('sequenceNumber').where('id', '=', cursor),
-    );
   }
 
   const [{ timeZone }, entries] = await Promise.all([getGymSettings(database), query.execute()]);

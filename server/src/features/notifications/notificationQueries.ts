@@ -1,7 +1,7 @@
 import type { Page } from '@gym/contract/common';
 import type { MarkReadRequest, Notification } from '@gym/contract/notifications';
 import type { Database } from '../../database/database.ts';
-import { createPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { createPage, isAfterCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -13,19 +13,13 @@ export async function getNotificationPage(
   userId: string,
   cursor?: string,
 ): Promise<Page<Notification>> {
-  let query = database
+  const query = database
     .selectFrom('notifications')
     .select(['id', 'workflow', 'title', 'body', 'path', 'readAt', 'createdAt'])
     .where('userId', '=', userId)
+    .where(isAfterCursor('notifications', cursor))
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (cursor) {
-    query = query.where(
-      'sequenceNumber',
-      '<',
-      database.selectFrom('notifications').select('sequenceNumber').where('id', '=', cursor),
-    );
-  }
 
   const [{ timeZone }, rows] = await Promise.all([getGymSettings(database), query.execute()]);
   return createPage(

@@ -1,7 +1,7 @@
 import type { Page } from '@gym/contract/common';
 import type { Promotion } from '@gym/contract/promotions';
 import type { Database } from '../../database/database.ts';
-import { createPage, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
+import { createPage, isAfterCursor, PAGE_QUERY_LIMIT } from '../../database/pagination.ts';
 import { toGymTime } from '../../gymTime.ts';
 import { getGymSettings } from '../gym/gymQueries.ts';
 
@@ -24,7 +24,7 @@ export async function countPushRecipients(database: Database): Promise<number> {
 
 /** Latest first. */
 export async function getPromotionsPage(database: Database, cursor?: string): Promise<Page<Promotion>> {
-  let query = database
+  const query = database
     .selectFrom('promotions')
     .innerJoin('users', 'users.id', 'promotions.authorId')
     .select([
@@ -35,15 +35,9 @@ export async function getPromotionsPage(database: Database, cursor?: string): Pr
       'promotions.createdAt',
       'firstName as authorFirstName',
     ])
+    .where(isAfterCursor('promotions', cursor))
     .orderBy('sequenceNumber', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (cursor) {
-    query = query.where(
-      'sequenceNumber',
-      '<',
-      database.selectFrom('promotions').select('sequenceNumber').where('id', '=', cursor),
-    );
-  }
 
   const [{ timeZone }, promotions] = await Promise.all([getGymSettings(database), query.execute()]);
   return createPage(

@@ -1,8 +1,8 @@
+import type { Person } from '@gym/contract/common';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useGetMutualFollowsInSessionQuery } from '../api/profileApi';
-import { Divider } from '../ui/Divider';
-import { Row } from '../ui/Row';
+import { Divider } from '../../ui/Divider';
+import { Row } from '../../ui/Row';
 
 const MAX_NAME_COUNT = 3;
 
@@ -18,16 +18,15 @@ function describeAttendees(names: string[]): string {
 }
 
 /** Names the user's mutual follows who have booked the session. Renders nothing when there are none. */
-export function MutualFollowsRow({ sessionId }: { sessionId: string }): ReactNode {
-  const { data } = useGetMutualFollowsInSessionQuery(sessionId);
-  if (!data || data.members.length === 0) {
+export function MutualFollowsRow({ members }: { members: Person[] }): ReactNode {
+  if (members.length === 0) {
     return null;
   }
 
   return (
     <>
       <Divider />
-      <Row icon={Users} title={describeAttendees(data.members.map((member) => member.firstName))} />
+      <Row icon={Users} title={describeAttendees(members.map((member) => member.firstName))} />
     </>
   );
 }
