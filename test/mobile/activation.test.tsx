@@ -51,3 +51,11 @@ test('the owner confirms before getting a code that relinks a member', async () 
 
   expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeOnTheScreen();
 });
+
+test.each(['/activation', '/terms'])('%s opened by a link can be closed', async (path) => {
+  await renderApp(await server.createMember(), { path });
+
+  await press('Close');
+
+  expect(await screen.findByText('Hi, Marta')).toBeOnTheScreen();
+});

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xxl,
+    columnGap: spacing.gutter,
     rowGap: spacing.sm,
     marginTop: spacing.xs,
   },

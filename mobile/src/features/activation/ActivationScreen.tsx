@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useRedeemActivationCodeMutation } from '../../api/activationApi';
 import { api } from '../../api/api';
 import { FormFooter } from '../../components/FormFooter';
+import { useExitButton } from '../../hooks/useExitButton';
 import { useForm } from '../../hooks/useForm';
 import { signedIn } from '../../store/authSlice';
 import { useAppDispatch } from '../../store/hooks';
@@ -19,6 +20,7 @@ import { radii } from '../../ui/tokens';
 export function ActivationScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const exitButton = useExitButton();
   const [redeemCode] = useRedeemActivationCodeMutation();
 
   const form = useForm({
@@ -38,7 +40,7 @@ export function ActivationScreen(): ReactNode {
   });
 
   return (
-    <Screen title="">
+    <Screen title="" headerRight={exitButton}>
       <ScrollBody>
         <Poster name="shop-membership" style={styles.poster} />
         <Text variant="title" role="heading">

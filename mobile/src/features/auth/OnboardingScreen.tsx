@@ -48,6 +48,10 @@ function OnboardingForm({ user }: { user: CurrentUser }): ReactNode {
     },
   });
 
+  const termsField = form.bindField('areTermsAccepted');
+  // On most phones the switch and its error are below the visible area.
+  const submitError = termsField.error ? 'Accept the terms at the end of the form.' : form.submitError;
+
   return (
     <Screen
       title=""
@@ -81,10 +85,10 @@ function OnboardingForm({ user }: { user: CurrentUser }): ReactNode {
             {...form.bindField('isProfilePublic')}
           />
           <Row icon={FileText} title="Read the terms and privacy notice" onPress={() => router.push('/terms')} />
-          <SwitchField label="I accept the gym's terms" {...form.bindField('areTermsAccepted')} />
+          <SwitchField label="I accept the gym's terms" {...termsField} />
         </RowGroup>
       </ScrollBody>
-      <FormFooter form={form} title="Continue" />
+      <FormFooter form={{ ...form, submitError }} title="Continue" />
     </Screen>
   );
 }

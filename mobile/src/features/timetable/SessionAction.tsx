@@ -42,7 +42,7 @@ export function SessionAction({ session }: { session: Session }): ReactNode {
     return (
       <Text variant="detail" color={availability === 'cancelled' ? 'danger' : 'textSecondary'} align="right">
         {OBSTACLE_TITLES[availability] ??
-          `Opens\n${formatDate(bookingOpensAt, 'EEE')} ${formatClockTime(bookingOpensAt)}`}
+          `Opens\n${formatDate(bookingOpensAt, 'd MMM')} ${formatClockTime(bookingOpensAt)}`}
       </Text>
     );
   }
